@@ -49,7 +49,8 @@ module.exports = {
   rules: {
     'import/no-cycle': ['error', {ignoreExternal: true}],
     'import/no-restricted-paths': ['error', {zones}],
-    'no-void': ['error', {allowAsStatement: true}],
+    // `void` marks a promise that is left to run on purpose.
+    'no-void': 'off',
   },
   overrides: [
     {

@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 
+/** No call names more than 500 keys. */
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
   /** A key with no value maps to null. */
