@@ -1,3 +1,4 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {
   activateKeepAwake,
   deactivateKeepAwake,
@@ -10,7 +11,6 @@ import {keychain} from './keychain';
 import {newId} from './newId';
 import {CameraView} from './scanner/CameraView';
 import {useCameraAccess} from './scanner/useCameraAccess';
-import {storage} from './storage';
 
 const FEEDBACK_TYPES: Record<Haptic, HapticFeedbackTypes> = {
   read: HapticFeedbackTypes.impactLight,
@@ -21,7 +21,7 @@ const FEEDBACK_TYPES: Record<Haptic, HapticFeedbackTypes> = {
 export const nativePlatform: Platform = {
   scanner: {useCameraAccess, CameraView},
   keychain,
-  storage,
+  storage: createAsyncStorage('countermark'),
   connectivity,
   newId,
   playHaptic: haptic => trigger(FEEDBACK_TYPES[haptic]),
