@@ -1,0 +1,9 @@
+import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import type {ReactElement} from 'react';
+
+export type IconName = keyof typeof glyphs;
+
+export function Icon({name}: {name: IconName}): ReactElement {
+  const glyph = String.fromCodePoint(glyphs[name]);
+  return <span className="icon" aria-hidden data-glyph={glyph} />;
+}
