@@ -1,5 +1,6 @@
 import {readConfig} from '../../server/src/config/readConfig';
 import {createServer, type RunningServer} from '../../server/src/createServer';
+import {setting} from '../settings';
 import {LocalMailer} from './LocalMailer';
 import {LocalPassNotifier} from './LocalPassNotifier';
 import {MovableClock} from './MovableClock';
@@ -25,7 +26,7 @@ export async function startBackend(
       DATABASE_POOL_SIZE: '4',
       HOST: '127.0.0.1',
       PORT: String(port),
-      LOG_LEVEL: process.env.LOG_LEVEL || 'warn',
+      LOG_LEVEL: setting('LOG_LEVEL') ?? 'warn',
     }),
     passNotifier: ({findCard}) => (wallets = new LocalPassNotifier(findCard)),
     mailer,
