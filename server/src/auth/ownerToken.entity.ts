@@ -1,0 +1,26 @@
+import {
+  Column,
+  Entity,
+  Index,
+  JoinColumn,
+  ManyToOne,
+  PrimaryColumn,
+} from 'typeorm';
+import {StaffMemberEntity} from '../staff/staffMember.entity';
+
+@Entity('owner_tokens')
+@Index('owner_tokens_by_staff', ['staffId'])
+export class OwnerTokenEntity {
+  @PrimaryColumn('text')
+  tokenHash!: string;
+
+  @Column('uuid')
+  staffId!: string;
+
+  @ManyToOne(() => StaffMemberEntity)
+  @JoinColumn({foreignKeyConstraintName: 'owner_tokens_staff'})
+  staff!: StaffMemberEntity;
+
+  @Column('timestamptz')
+  expiresAt!: Date;
+}
