@@ -16,7 +16,7 @@ function findTimezone(typed: string): string | undefined {
   return moment.tz.names().find(name => name.toLowerCase() === wanted);
 }
 
-export const businessDetailsSchema = z.object({
+export const newBusinessSchema = z.object({
   name: nameSchema,
   timezone: z
     .string()
@@ -24,9 +24,6 @@ export const businessDetailsSchema = z.object({
     .pipe(z.string('Use an IANA time zone, such as Europe/Lisbon.')),
   ownerName: nameSchema,
   ownerEmail: emailSchema,
-});
-
-export const newBusinessSchema = businessDetailsSchema.extend({
   password: resetRequestSchema.shape.password,
   pin: pinSchema,
 });
