@@ -18,6 +18,10 @@ export const systemClock: Clock = {
   },
 };
 
+export function delay(clock: Clock, ms: number): Promise<void> {
+  return new Promise(resolve => clock.after(ms, resolve));
+}
+
 /** At most one pending callback: setting it again replaces the last. */
 export class Timer {
   private cancelPending?: () => void;

@@ -1,7 +1,7 @@
 import {hasErrorCode, serialKey, serialSchema} from '@countermark/contract';
 import {succeeds} from '../../utils/succeeds';
 import type {ServerLink} from '../api/ServerLink';
-import type {Clock} from '../clock';
+import {delay, type Clock} from '../clock';
 import {Observable} from '../Observable';
 import type {Directory} from '../pairing/Directory';
 import type {EventQueue} from '../queue/EventQueue';
@@ -39,12 +39,7 @@ export class CardLookup extends Observable {
     this.cache.markSeen(serial);
     const checking = this.check(serial);
     if (!this.cache.peek(serial) && this.link.isOnline) {
-      await Promise.race([
-        checking,
-        new Promise<void>(resolve =>
-          this.clock.after(UNCACHED_WAIT_MS, resolve),
-        ),
-      ]);
+      await Promise.race([checking, delay(this.clock, UNCACHED_WAIT_MS)]);
     }
     return this.checkOf(serial) === 'foreign' ? null : serial;
   }
