@@ -37,7 +37,7 @@ export interface PairingRequest extends LoginRequest {
   deviceName: string;
 }
 
-/** Nothing was changed. To go ahead, call again with this count as the owner's confirmation. */
+/** Nothing was discarded. To go ahead, call again with this count as the owner's confirmation. */
 export class WouldDiscardError extends Error {
   constructor(readonly count: number) {
     super(`This would discard ${count} events.`);
@@ -72,6 +72,7 @@ export class Pairing extends Observable {
     return this.transitions.runExclusive(async () => {
       if (this.counter || (await succeeds(this.restore()))) {
         this.retryTimer.cancel();
+        this.startFailures = 0;
         return;
       }
       if (this.state.phase !== 'setup') {
@@ -100,23 +101,23 @@ export class Pairing extends Observable {
     const {connectApi} = this.host;
     const api = connectApi({serverUrl});
     const owner = await api.auth.login({email, password});
-    if (this.holdsAnotherBusiness(owner.businessId) && !this.marker?.ending) {
+    this.marker ??= readableOrNull(await this.records.readMarker());
+    if (this.holdsAnotherBusiness(owner.businessId)) {
       await this.refuseToDiscardMoreThan(confirmedDiscards);
     }
     const credentials = await api.device.register(owner.token, {
       name: deviceName,
     });
     const directory = await connectApi({serverUrl, credentials}).device.sync();
-    try {
-      await this.transitions.runExclusive(() =>
-        this.adopt({serverUrl, credentials, directory}, owner.staffId),
-      );
-    } finally {
-      if (this.state.phase === 'starting') {
-        // The old pairing was closed but the new one could not be stored.
-        void this.start();
+    await this.transition(async () => {
+      if (this.counter) {
+        this.enter({phase: 'starting'});
       }
-    }
+      if (this.marker && this.holdsAnotherBusiness(owner.businessId)) {
+        this.marker.ending = await this.endingByOwner(confirmedDiscards, false);
+      }
+      await this.adopt({serverUrl, credentials, directory}, owner.staffId);
+    });
   }
 
   /** Sends what it can first. It works offline too, since the server may be gone for good. */
@@ -136,7 +137,9 @@ export class Pairing extends Observable {
       }
       wasServerTold = !isOutage(error);
     }
-    await this.end(counter, async () => ({cause: 'unpaired', wasServerTold}));
+    await this.end(counter, () =>
+      this.endingByOwner(confirmedDiscards, wasServerTold),
+    );
   }
 
   private async restore(): Promise<void> {
@@ -163,15 +166,6 @@ export class Pairing extends Observable {
   }
 
   private async adopt(secrets: PairingSecrets, ownerId: string): Promise<void> {
-    if (this.counter) {
-      this.enter({phase: 'starting'});
-    }
-    if (
-      this.marker &&
-      this.holdsAnotherBusiness(secrets.directory.business.id)
-    ) {
-      this.marker.ending ??= {cause: 'unpaired', wasServerTold: false};
-    }
     if (this.marker?.ending) {
       await this.records.wipe(this.marker);
     }
@@ -201,6 +195,7 @@ export class Pairing extends Observable {
       return this.enter({phase: 'setup', reason: {cause: refusal}});
     }
     const {queue} = counter;
+    this.enter({phase: 'starting'});
     void this.end(counter, async () => ({
       cause: 'revoked',
       lostEvents: (await succeeds(queue.load()))
@@ -209,20 +204,43 @@ export class Pairing extends Observable {
     }));
   }
 
-  private async end(
+  private end(
     counter: Counter,
     describeEnding: () => Promise<PairingEnding>,
   ): Promise<void> {
-    this.enter({phase: 'starting'});
-    await this.transitions.runExclusive(async () => {
-      const ending = await describeEnding();
-      this.marker = {...markerOf(counter.directory.secrets), ending};
+    return this.transition(async () => {
+      const wasPairedAgain = this.counter && this.counter !== counter;
+      if (!wasPairedAgain) {
+        this.enter({phase: 'starting'});
+        const ending = await describeEnding();
+        this.marker = {...markerOf(counter.directory.secrets), ending};
+      }
     });
-    await this.start();
+  }
+
+  /** If the change leaves the pairing closed, even by failing, this picks up from what is stored. */
+  private async transition(change: () => Promise<void>): Promise<void> {
+    try {
+      await this.transitions.runExclusive(change);
+    } finally {
+      if (this.state.phase === 'starting') {
+        await this.start();
+      }
+    }
   }
 
   private holdsAnotherBusiness(businessId: string): boolean {
-    return this.marker !== null && this.marker.businessId !== businessId;
+    const {marker} = this;
+    return !!marker && !marker.ending && marker.businessId !== businessId;
+  }
+
+  /** Counts again once the counter is closed, since it could stamp while the server was being asked. */
+  private async endingByOwner(
+    confirmedDiscards: number,
+    wasServerTold: boolean,
+  ): Promise<PairingEnding> {
+    await this.refuseToDiscardMoreThan(confirmedDiscards);
+    return {cause: 'unpaired', wasServerTold};
   }
 
   private async refuseToDiscardMoreThan(confirmed: number): Promise<void> {

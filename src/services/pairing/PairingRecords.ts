@@ -76,11 +76,14 @@ export class PairingRecords {
   async wipe(ended: PairingMarker): Promise<void> {
     // A full disk must not stop the wipe that would make room.
     const isMarked = await succeeds(this.writeMarker(ended));
-    const keys = await this.store.keys();
-    await this.store.remove(keys.filter(key => key !== MARKER_KEY));
-    if (!isMarked) {
-      await this.writeMarker(ended);
+    try {
+      const keys = await this.store.keys();
+      await this.store.remove(keys.filter(key => key !== MARKER_KEY));
+      if (!isMarked) {
+        await this.writeMarker(ended);
+      }
+    } finally {
+      await this.store.inTurn(() => this.keychain.clear());
     }
-    await this.store.inTurn(() => this.keychain.clear());
   }
 }

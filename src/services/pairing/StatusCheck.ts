@@ -28,6 +28,7 @@ export class StatusCheck extends Observable {
   ) {
     super();
     this.timer = new Timer(clock);
+    this.scheduleNext();
     void succeeds(this.recallLastSync());
   }
 
@@ -46,8 +47,14 @@ export class StatusCheck extends Observable {
     this.timer.cancel();
   }
 
+  private scheduleNext(): void {
+    this.timer.set(INTERVAL_MS, () => {
+      this.scheduleNext();
+      void succeeds(this.run());
+    });
+  }
+
   private async check(): Promise<void> {
-    this.timer.set(INTERVAL_MS, () => void succeeds(this.run()));
     await this.link.request(api => api.device.status());
     this.onServerAnswered();
     await this.directory.refresh();

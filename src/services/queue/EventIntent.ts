@@ -27,9 +27,9 @@ export class EventIntent {
     return this.saving;
   }
 
-  /** Call on leaving the screen; do not save afterwards. */
+  /** Call on leaving the screen, to remove anything that a failed save left on disk. */
   end(): Promise<void> {
-    return this.queue.abandon(this.id);
+    return this.queue.removeLeftovers();
   }
 
   private async enqueue(draft: EventDraft): Promise<StampEvent> {

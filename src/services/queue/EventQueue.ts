@@ -25,10 +25,10 @@ export class EventQueue extends Observable {
   private loading?: Promise<void>;
   private readonly edits = new Mutex();
   private newestTime = -Infinity;
-  /** Their write reported failure, but may have landed. */
-  private readonly unconfirmedIds = new Set<string>();
+  /** Its write reported failure, but may have landed. */
+  private unsavedId?: string;
   /** Finished with, but perhaps still on disk. */
-  private readonly leftoverIds = new Set<string>();
+  private appliedIds: string[] = [];
 
   constructor(
     private readonly store: RecordStore,
@@ -45,7 +45,7 @@ export class EventQueue extends Observable {
       ({queued, rejected, applied, unreadableIds}) => {
         queued.forEach(record => this.waiting.add(record));
         rejected.forEach(record => this.rejected.set(record.event.id, record));
-        applied.forEach(record => this.leftoverIds.add(record.event.id));
+        this.appliedIds = applied.map(record => record.event.id);
         unreadableIds.forEach(id => this.unreadableIds.add(id));
         const newest = queued[queued.length - 1]?.event;
         this.newestTime = newest ? Date.parse(newest.occurredAt) : -Infinity;
@@ -62,7 +62,7 @@ export class EventQueue extends Observable {
     return this.loading;
   }
 
-  /** Resolves once the event is on disk. After a failure, add the same id again or `abandon` it. */
+  /** Resolves once the event is on disk. After a failure, the same id can be added again. */
   add(
     fields: Omit<StampEvent, 'occurredAt'>,
     staffName: string,
@@ -74,21 +74,18 @@ export class EventQueue extends Observable {
       const occurredAt = new Date(this.takeNextTime()).toISOString();
       const event = stampEventSchema.parse({...fields, occurredAt});
       const record: EventRecord = {state: 'queued', event, staffName};
-      this.unconfirmedIds.add(event.id);
-      await this.store.write({[eventKey(event.id)]: record});
-      this.unconfirmedIds.delete(event.id);
+      // A failed save must be gone first, or a restart would send it beside its replacement.
+      await this.removeUnsaved();
+      try {
+        await this.store.write({[eventKey(event.id)]: record});
+      } catch (error) {
+        this.unsavedId = event.id;
+        await succeeds(this.removeUnsaved());
+        throw error;
+      }
       this.waiting.add(record);
       return event;
     });
-  }
-
-  /** Removes whatever a failed `add` left on disk. A saved event is untouched. */
-  async abandon(id: string): Promise<void> {
-    await this.edits.waitForUnlock();
-    if (this.unconfirmedIds.has(id)) {
-      this.leftoverIds.add(id);
-      await this.removeLeftovers();
-    }
   }
 
   /** Stores the answers and their cards in one write, so no kill can leave an event both counted and waiting. */
@@ -110,7 +107,7 @@ export class EventQueue extends Observable {
       for (const {record, result} of answered) {
         this.waiting.delete(result.id);
         if (result.state === 'applied') {
-          this.leftoverIds.add(result.id);
+          this.appliedIds.push(result.id);
         } else {
           this.rejected.set(result.id, record);
         }
@@ -129,13 +126,21 @@ export class EventQueue extends Observable {
     });
   }
 
+  /** Never rejects: what cannot be removed now is left for the next call. */
   async removeLeftovers(): Promise<void> {
-    const ids = Array.from(this.leftoverIds);
-    if (await succeeds(this.store.remove(ids.map(eventKey)))) {
-      for (const id of ids) {
-        this.leftoverIds.delete(id);
-        this.unconfirmedIds.delete(id);
-      }
+    await succeeds(
+      this.edits.runExclusive(async () => {
+        await this.removeUnsaved();
+        await this.store.remove(this.appliedIds.map(eventKey));
+        this.appliedIds = [];
+      }),
+    );
+  }
+
+  private async removeUnsaved(): Promise<void> {
+    if (this.unsavedId) {
+      await this.store.remove([eventKey(this.unsavedId)]);
+      this.unsavedId = undefined;
     }
   }
 
@@ -148,10 +153,9 @@ export class EventQueue extends Observable {
     });
   }
 
-  /** Later than anything that could still be sent, so a clock set back cannot reorder events. */
+  /** Later than every waiting event, so a clock set back cannot reorder events. */
   private takeNextTime(): number {
-    const hasUnsent = this.waiting.size + this.unconfirmedIds.size > 0;
-    const earliest = hasUnsent ? this.newestTime + 1 : -Infinity;
+    const earliest = this.waiting.size > 0 ? this.newestTime + 1 : -Infinity;
     this.newestTime = Math.max(this.clock.now(), earliest);
     return this.newestTime;
   }

@@ -56,6 +56,7 @@ export class EventSender extends Observable {
   }
 
   private async sendWhatIsDue(): Promise<void> {
+    this.wasWokenInFlight = false;
     try {
       await this.queue.load();
       void this.queue.removeLeftovers();
@@ -81,7 +82,7 @@ export class EventSender extends Observable {
     }
     const batch: StampEvent[] = [];
     for (const {event} of this.queue.waiting.all()) {
-      if (this.isFree(event) && batch.push(event) === MAX_BATCH_SIZE) {
+      if (this.canGo(event) && batch.push(event) === MAX_BATCH_SIZE) {
         break;
       }
     }
@@ -90,8 +91,8 @@ export class EventSender extends Observable {
     return block && block.retryAt <= now ? [block.event] : batch;
   }
 
-  private isFree(event: StampEvent): boolean {
-    return !this.blockedCards.has(event.cardSerial);
+  private canGo({id, cardSerial}: StampEvent): boolean {
+    return !!this.queue.waiting.get(id) && !this.blockedCards.has(cardSerial);
   }
 
   private async deliver(events: StampEvent[]): Promise<void> {
@@ -120,9 +121,7 @@ export class EventSender extends Observable {
       }
       const half = Math.ceil(events.length / 2);
       await this.deliver(events.slice(0, half));
-      await this.deliver(
-        events.slice(half).filter(event => this.isFree(event)),
-      );
+      await this.deliver(events.slice(half).filter(event => this.canGo(event)));
     }
   }
 

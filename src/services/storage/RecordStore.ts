@@ -31,7 +31,9 @@ export class RecordStore {
     this.isClosed = true;
   }
 
+  /** Waits for the writes before it, so that it misses none of their keys. */
   async keys(prefix: string = ''): Promise<string[]> {
+    await this.writes.waitForUnlock();
     const keys = await this.storage.getAllKeys();
     return keys.filter(key => key.startsWith(prefix));
   }
