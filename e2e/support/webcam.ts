@@ -10,17 +10,13 @@ const FAKE_DEVICE = '--use-fake-device-for-media-stream';
 
 async function flagsFor(webcam: Webcam, videoFile: string) {
   if (webcam === 'denied') {
-    return [FAKE_DEVICE, '--deny-permission-prompts'];
+    return [FAKE_DEVICE];
   }
   if (webcam === 'missing') {
     return [`${FAKE_DEVICE}=device-count=0`];
   }
   await writeFile(videoFile, qrVideo(webcam.shows));
-  return [
-    FAKE_DEVICE,
-    '--use-fake-ui-for-media-stream',
-    `--use-file-for-fake-video-capture=${videoFile}`,
-  ];
+  return [FAKE_DEVICE, `--use-file-for-fake-video-capture=${videoFile}`];
 }
 
 /** A blank page in a Chromium of its own, in which the app uses the webcam and not the stand-in camera. */
@@ -36,5 +32,7 @@ export async function launchWebcamPage(
     baseURL: siteUrl,
     storageState: {cookies: [], origins: [{origin: siteUrl, localStorage}]},
   });
+  // Whatever is not granted is denied.
+  await context.grantPermissions(webcam === 'denied' ? [] : ['camera']);
   return context.newPage();
 }

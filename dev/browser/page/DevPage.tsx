@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState, type ReactElement} from 'react';
-import {pairedDeviceId, type Sight} from '../shared/controls';
+import {pairedDeviceId, switches, type Sight} from '../shared/controls';
 import {PHONE_PATH} from '../shared/paths';
 import {useShared} from '../shared/SharedValue';
 import {holdUp} from './holdUp';
@@ -10,10 +10,20 @@ import {useWorld} from './useWorld';
 
 const HINT_MS = 5000;
 
+function wayToScanner(isPaired: boolean): string {
+  if (!isPaired) {
+    return 'Pair and unlock the phone first: steps 1 and 2.';
+  }
+  return switches.webcam.get()
+    ? 'Go to Scan and allow it, or switch off “Use the webcam”.'
+    : 'It runs while the phone is unlocked and on the Scan screen.';
+}
+
 export function DevPage(): ReactElement {
   const {world, isCutOff} = useWorld();
   const lastDeviceId = useShared(pairedDeviceId);
   const deviceId = world?.activeDeviceIds.find(id => id === lastDeviceId);
+  const isPaired = deviceId !== undefined;
   const phone = useRef<HTMLIFrameElement>(null);
   const [hint, setHint] = useState<{text: string}>();
 
@@ -23,9 +33,7 @@ export function DevPage(): ReactElement {
   }, [hint]);
 
   const show = (sight: Sight): void => {
-    const text = deviceId
-      ? 'The camera is off. Unlock the phone and go to Scan, then try again.'
-      : 'The camera is off. Pair and unlock the phone first: steps 1 and 2.';
+    const text = `The camera is off. ${wayToScanner(isPaired)}`;
     setHint(holdUp(phone.current!.contentWindow!, sight) ? undefined : {text});
   };
 
@@ -36,9 +44,7 @@ export function DevPage(): ReactElement {
         <p className="muted">
           The counter app on its real server, with a sample café around it.
         </p>
-        {world && (
-          <Steps login={world.login} isPaired={deviceId !== undefined} />
-        )}
+        {world && <Steps login={world.login} isPaired={isPaired} />}
       </header>
 
       <section className="phone" aria-label="The counter phone">

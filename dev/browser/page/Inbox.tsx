@@ -7,8 +7,8 @@ export function Inbox({mail}: {mail: ReceivedMail[]}): ReactElement {
   if (mail.length === 0) {
     return (
       <Empty icon="email-outline" title="No mail for the owner">
-        Say on Device Setup that you forgot the password, and the code arrives
-        here.
+        Before pairing, tap “Forgot your password?” in the app, and the code
+        arrives here.
       </Empty>
     );
   }

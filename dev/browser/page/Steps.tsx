@@ -22,7 +22,7 @@ export function Steps({login, isPaired}: Props): ReactElement {
             </span>
           )}
         </h2>
-        <p>Sign in as the owner. Click to copy.</p>
+        <p>Sign in as the owner (click to copy), then tap Start stamping.</p>
         <div className="panel stacked">
           <CopyButton value={login.email}>E-mail</CopyButton>
           <CopyButton value={login.password}>Password</CopyButton>

@@ -1,6 +1,6 @@
 .switches {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(196px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(186px, 1fr));
   margin-bottom: 8px;
   padding: 6px;
 }

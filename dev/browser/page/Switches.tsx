@@ -37,20 +37,16 @@ function Switch({name, label, effect}: SwitchProps): ReactElement {
 export function Switches({deviceId}: {deviceId?: string}): ReactElement {
   return (
     <div className="panel switches">
-      <Switch
-        name="offline"
-        label="Offline"
-        effect="Stamps wait on the phone"
-      />
+      <Switch name="offline" label="Offline" effect="Stamps have to wait" />
       <Switch
         name="slow"
         label="Slow"
-        effect={`Replies take ${SLOW_REPLY_SECONDS} seconds`}
+        effect={`Replies take ${SLOW_REPLY_SECONDS} s`}
       />
       <Switch
         name="loseNextReply"
         label="Lose the next reply"
-        effect="To a stamp or a message"
+        effect="To a stamp or message"
       />
       <Switch
         name="webcam"
@@ -63,9 +59,7 @@ export function Switches({deviceId}: {deviceId?: string}): ReactElement {
         onClick={() => outside.signPhoneOut(deviceId!)}>
         <Icon name="cellphone-remove" />
         <strong>Sign this phone out</strong>
-        <small>
-          {deviceId ? 'Wipes at its next request' : 'It is not paired'}
-        </small>
+        <small>{deviceId ? 'Wipes at next request' : 'It is not paired'}</small>
       </button>
     </div>
   );

@@ -52,11 +52,6 @@ body {
   background: #000;
 }
 
-.scene {
-  filter: blur(5px);
-  scale: 1.06;
-}
-
 .held-up {
   position: relative;
   width: 160px;

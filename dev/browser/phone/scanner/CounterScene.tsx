@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-/** What the stand-in camera looks at: a dim café counter, out of focus. */
+/** What the stand-in camera looks at: a dim café counter. */
 export function CounterScene(): ReactElement {
   return (
     <svg
