@@ -2,6 +2,8 @@ import {
   DEVICE_ID_HEADER,
   errorBodySchema,
   STAFF_ID_HEADER,
+  stampEventSchema,
+  submittedEventSchema,
 } from '@countermark/contract';
 import {
   applyDecorators,
@@ -10,7 +12,13 @@ import {
   type INestApplication,
 } from '@nestjs/common';
 import {ApiResponse, DocumentBuilder, SwaggerModule} from '@nestjs/swagger';
-import type {ZodType} from 'zod';
+import {z, type ZodType} from 'zod';
+
+// The routes take any event with an id, in order to answer it, but the document should show a valid one.
+submittedEventSchema.register(z.globalRegistry, {
+  oneOf: z.toJSONSchema(stampEventSchema, {io: 'input', target: 'openapi-3.0'})
+    .oneOf,
+});
 
 /** Sets a route's status and describes its reply in the OpenAPI document. */
 export function Replies(

@@ -1,4 +1,4 @@
-import {spawn, type ChildProcess} from 'node:child_process';
+import {execFile, spawn, type ChildProcess} from 'node:child_process';
 import {once} from 'node:events';
 import {createInterface} from 'node:readline';
 import {PROJECT_ROOT} from '../../src/environment';
@@ -17,9 +17,7 @@ export interface ServerProcess {
 }
 
 /** The environment for a child, with every setting given so that a developer's .env changes nothing. */
-export function environmentWith(
-  settings: Record<string, string>,
-): NodeJS.ProcessEnv {
+function environmentWith(settings: Record<string, string>): NodeJS.ProcessEnv {
   return {
     ...process.env,
     DATABASE_URL: '',
@@ -71,4 +69,26 @@ export async function startServerProcess(
       return code;
     },
   };
+}
+
+export interface Ended {
+  code: number | null;
+  stdout: string;
+  stderr: string;
+}
+
+/** Runs a built entry point to its end. */
+export function runToEnd(
+  args: string[],
+  settings: Record<string, string>,
+): Promise<Ended> {
+  return new Promise(resolve => {
+    const child = execFile(
+      process.execPath,
+      args,
+      {env: environmentWith(settings), timeout: 60_000},
+      (_error, stdout, stderr) =>
+        resolve({code: child.exitCode, stdout, stderr}),
+    );
+  });
 }
