@@ -44,7 +44,7 @@ export function ActionButton({
       }
       type={fill ? 'solid' : 'clear'}
       color={fill ? palette[fill] : undefined}
-      buttonStyle={large && styles.large}
+      buttonStyle={[large && styles.large]}
       titleStyle={[{color: palette[ink]}, large && styles.largeTitle]}
       loading={busy}
       loadingProps={{color: palette[ink], 'aria-label': 'Working'}}

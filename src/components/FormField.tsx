@@ -50,8 +50,8 @@ export function FormField<Typed extends FieldValues, Parsed>({
         onBlur={field.onBlur}
         errorMessage={fieldState.error?.message}
         errorProps={{'aria-live': 'polite'}}
-        inputContainerStyle={fieldState.invalid && {borderColor: error}}
-        inputStyle={isProse && styles.prose}
+        inputContainerStyle={[fieldState.invalid && {borderColor: error}]}
+        inputStyle={[isProse && styles.prose]}
         multiline={isProse}
         autoCorrect={isProse}
         autoCapitalize={isProse ? 'sentences' : 'none'}

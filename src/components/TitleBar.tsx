@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     paddingLeft: 16,
     paddingRight: 6,
   },
-  titles: {flex: 1},
+  titles: {flex: 1, marginRight: 6},
 });

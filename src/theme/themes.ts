@@ -1,4 +1,4 @@
-import {DefaultTheme, type Theme} from '@react-navigation/native';
+import type {Theme} from '@react-navigation/native';
 import {createTheme, type CreateThemeOptions} from '@rneui/themed';
 import {StyleSheet} from 'react-native';
 import {CARD_RADIUS, CONTROL_RADIUS, TOUCH_TARGET, typeScale} from './metrics';
@@ -8,6 +8,7 @@ declare module '@rneui/themed' {
   interface Colors extends Palette {}
 }
 
+/** A style prop adds to these only if it is an object or an array: a bare `false` replaces them. */
 export function elementsTheme(
   colors: Palette,
   isDark: boolean,
@@ -89,7 +90,12 @@ export function elementsTheme(
 
 export function navigationTheme(colors: Palette, isDark: boolean): Theme {
   return {
-    ...DefaultTheme,
+    fonts: {
+      regular: {fontFamily: 'System', fontWeight: '400'},
+      medium: {fontFamily: 'System', fontWeight: '500'},
+      bold: {fontFamily: 'System', fontWeight: '600'},
+      heavy: {fontFamily: 'System', fontWeight: '700'},
+    },
     dark: isDark,
     colors: {
       primary: colors.accent,

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {EmptyState} from '../../components/EmptyState';
 import {Panel} from '../../components/Panel';
@@ -16,6 +16,7 @@ export function PinPadScreen({
 }: StackProps<'PinPad'>): ReactElement {
   const {directory, session} = useCounter();
   const member = useObserved(directory).staffMember(route.params.staffId);
+  const hasRoomForInitials = useWindowDimensions().height >= 700;
   if (!member) {
     return (
       <EmptyState
@@ -29,8 +30,8 @@ export function PinPadScreen({
   return (
     <ScrollScreen>
       <View style={styles.person}>
-        <Initials name={member.displayName} />
-        <AppText role="heading" variant="title" style={styles.name}>
+        {hasRoomForInitials && <Initials name={member.displayName} />}
+        <AppText role="heading" variant="title" centered>
           {member.displayName}
         </AppText>
       </View>
@@ -44,10 +45,8 @@ export function PinPadScreen({
 const styles = StyleSheet.create({
   person: {
     flexGrow: 1,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 12,
   },
-  name: {flexShrink: 1},
 });

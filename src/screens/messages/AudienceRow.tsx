@@ -16,7 +16,7 @@ export const AudienceRow = memo(
     const timeOf = useBusinessTime();
     const obstacle = member.hasPass
       ? member.nextEligibleAt &&
-        `Can be messaged again ${timeOf(member.nextEligibleAt)}`
+        `Next eligible ${timeOf(member.nextEligibleAt)}`
       : 'No pass in a wallet, so cannot be messaged';
     return (
       <ChoiceRow

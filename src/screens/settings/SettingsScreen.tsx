@@ -51,7 +51,7 @@ export function SettingsScreen(): ReactElement {
           title="This phone is paired"
           text={
             branches.length > 0
-              ? 'Choose its branch, so Today can count each one.'
+              ? 'Choose the branch where it is used.'
               : undefined
           }
         />
