@@ -1,5 +1,7 @@
 import moment from 'moment-timezone';
 
+const DATE_FORMAT = 'YYYY-MM-DD';
+
 export interface BusinessDay {
   /** YYYY-MM-DD in the business's time zone. */
   date: string;
@@ -9,11 +11,12 @@ export interface BusinessDay {
 }
 
 export function businessDay(at: Date, timezone: string): BusinessDay {
-  const local = moment.tz(at, timezone);
+  const date = moment.tz(at, timezone).format(DATE_FORMAT);
+  const nextDate = moment.utc(date).add(1, 'day').format(DATE_FORMAT);
+  // Unlike `startOf`, parsing a date is right on a day with two midnights or none.
   return {
-    date: local.format('YYYY-MM-DD'),
-    start: local.clone().startOf('day').toDate(),
-    // Stepping from noon, since a clock change can remove the hour on either side of midnight.
-    end: local.clone().hour(12).add(1, 'day').startOf('day').toDate(),
+    date,
+    start: moment.tz(date, timezone).toDate(),
+    end: moment.tz(nextDate, timezone).toDate(),
   };
 }
