@@ -1,11 +1,12 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {EmptyState} from '../../components/EmptyState';
 import {Panel} from '../../components/Panel';
 import {PinEntry} from '../../components/PinEntry';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {useCounter} from '../../context/PairingContext';
+import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {useObserved} from '../../hooks/useObserved';
 import type {StackProps} from '../../navigation/routes';
 import {Initials} from './Initials';
@@ -16,7 +17,7 @@ export function PinPadScreen({
 }: StackProps<'PinPad'>): ReactElement {
   const {directory, session} = useCounter();
   const member = useObserved(directory).staffMember(route.params.staffId);
-  const hasRoomForInitials = useWindowDimensions().height >= 700;
+  const isShortScreen = useIsShortScreen();
   if (!member) {
     return (
       <EmptyState
@@ -30,7 +31,7 @@ export function PinPadScreen({
   return (
     <ScrollScreen>
       <View style={styles.person}>
-        {hasRoomForInitials && <Initials name={member.displayName} />}
+        {!isShortScreen && <Initials name={member.displayName} />}
         <AppText role="heading" variant="title" centered>
           {member.displayName}
         </AppText>
