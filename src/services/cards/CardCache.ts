@@ -47,7 +47,7 @@ export function toHistoryEntry({event, staffName}: EventRecord): HistoryEntry {
   return {id, type, delta, reason, staffName, occurredAt};
 }
 
-function cardKey(serial: string): string {
+export function cardKey(serial: string): string {
   return KEY_PREFIX + serialKey(serial);
 }
 
