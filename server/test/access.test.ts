@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {beforeAll, expect, test} from 'vitest';
-import {createClient, refusal} from './support/client';
+import {createClient} from './support/client';
 import {createRecordingNotifier} from './support/recordingNotifier';
 import {call, callerFor, everyRoute, storedRows} from './support/routes';
 import {openShop, pairPhone} from './support/shop';

@@ -3,7 +3,7 @@ export function within<Result>(
   ms: number,
   work: Promise<Result>,
 ): Promise<Result> {
-  let timer: NodeJS.Timeout;
+  let timer: ReturnType<typeof setTimeout>;
   const timeout = new Promise<never>((_resolve, reject) => {
     timer = setTimeout(() => reject(new Error(`No answer in ${ms} ms.`)), ms);
   });
