@@ -72,14 +72,16 @@ export class Cashier {
       await delay(clock, dice.between(50, 1500));
       const draft = chooseDraft(dice, cards.view(serial));
       const staffId = session.staff?.id;
+      attempt.wasRefused = false;
       const taps = Array.from({length: dice.pick([1, 1, 1, 2])}, () =>
         intent.save(draft),
       );
       if (await succeeds(Promise.any(taps))) {
         attempt.saved = {...draft, staffId};
       }
+      attempt.wasRefused = !attempt.saved;
       totals.count(attempt.saved ? `saved: ${draft.type}` : 'not saved');
-    } while (!attempt.saved && dice.chance(0.6));
+    } while (attempt.wasRefused && dice.chance(0.6));
     void intent.end();
   }
 

@@ -20,6 +20,8 @@ export interface Attempt {
   run: object;
   /** Set once the phone has said "saved". */
   saved?: SavedDraft;
+  /** The phone's last word was "not saved". */
+  wasRefused?: boolean;
 }
 
 function isAsSaved(logged: LoggedEvent, saved: SavedDraft): boolean {
@@ -127,7 +129,7 @@ export class Tally {
 
   private judgedFor({serial}: Card): LoggedEvent[] {
     return this.serverLog.filter(
-      ({cardSerial}) => cardSerial.toUpperCase() === serial,
+      ({cardSerial}) => cardSerial.toUpperCase() === serial.toUpperCase(),
     );
   }
 

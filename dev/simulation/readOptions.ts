@@ -11,8 +11,8 @@ export function readOptions<Name extends string>(
       options: Object.fromEntries(names.map(name => [name, {type: 'string'}])),
     });
     for (const [name, text] of Object.entries(values)) {
-      if (!/^\d{1,9}$/.test(String(text)) || Number(text) === 0) {
-        throw new Error(`--${name} takes a whole number from 1 to 999999999.`);
+      if (!/^\d{1,9}$/.test(String(text))) {
+        throw new Error(`--${name} takes a whole number of up to 9 digits.`);
       }
       numbers[name as Name] = Number(text);
     }

@@ -63,8 +63,11 @@ async function runDay(shop: Shop, sabotage: Sabotage): Promise<void> {
   tally.checkOutcome(new Set(tills.flatMap(till => inspectQueue(shop, till))));
 
   for (const {id, state} of server.ledger.log) {
-    const wasSaved = tally.attempts.get(id)?.saved;
-    totals.count(wasSaved ? state : 'sent after a restart cut its save short');
+    const {saved, wasRefused} = tally.attempts.get(id) ?? {};
+    const doubt = wasRefused
+      ? 'write and removal had failed'
+      : 'save was cut short';
+    totals.count(saved ? state : `sent after a restart, though its ${doubt}`);
   }
 }
 
