@@ -54,7 +54,7 @@ test.describe('at the scanner', () => {
     await devPage.button('Try a foreign code').click();
 
     await expect(
-      devPage.app.getByText('Not a card from this business'),
+      devPage.app.text('Not a card from this business'),
     ).toBeVisible();
   });
 
@@ -64,12 +64,10 @@ test.describe('at the scanner', () => {
   }) => {
     await devPage.switch('Offline').check();
     await devPage.stamp('Maya');
-    await devPage.tap('Switch staff');
+    await devPage.app.tap('Switch staff');
     await page.reload();
 
-    await expect(
-      devPage.app.getByText('Offline · 1 stamp waiting'),
-    ).toBeVisible();
+    await expect(devPage.app.text('Offline · 1 stamp waiting')).toBeVisible();
     await expect(devPage.pass('Maya')).toContainText('6/10');
 
     await devPage.switch('Offline').uncheck();
@@ -104,7 +102,7 @@ test.describe('at the scanner', () => {
     await expect(devPage.button('Sign this phone out')).toBeDisabled();
     await devPage.holdUp('Maya');
 
-    await expect(devPage.app.getByText('Set up this phone')).toBeVisible();
+    await expect(devPage.app.deviceSetup).toBeVisible();
   });
 
   test('a message appears on the pass, where it can be dismissed', async ({
@@ -112,12 +110,10 @@ test.describe('at the scanner', () => {
     page,
   }) => {
     const text = '<b>Half price</b> after four 🥐';
-    await devPage.app.getByRole('tab', {name: 'Messages'}).click();
-    await devPage.tap('New message');
-    await devPage.app.getByRole('checkbox', {name: 'Amélie'}).click();
-    await devPage.tap(/1 customer/);
-    await devPage.type('Message', text);
-    await devPage.tap('Send to 1 customer');
+    await devPage.app.openAudience();
+    await devPage.app.customer('Amélie').click();
+    await devPage.app.compose(text);
+    await devPage.app.tap('Send to 1 customer');
 
     await devPage.button('Notified 1').click();
     await expect(devPage.pass('Amélie')).toContainText(text);
@@ -129,16 +125,16 @@ test.describe('at the scanner', () => {
 
 test('Slow holds a reply back', async ({devPage, page}) => {
   await devPage.switch('Slow').check();
-  await devPage.type("Owner's e-mail", await devPage.copy('E-mail'));
-  await devPage.type('Password', 'not the password');
+  await devPage.app.field("Owner's e-mail").fill(await devPage.copy('E-mail'));
+  await devPage.app.field('Password').fill('not the password');
   await page.clock.pauseAt(Date.now() + 60_000);
   await Promise.all([
     page.waitForResponse('**/auth/login'),
-    devPage.tap('Pair this phone'),
+    devPage.app.tap('Pair this phone'),
   ]);
 
   let fakeSeconds = 0;
-  while (await devPage.app.getByText('Wrong e-mail or password').isHidden()) {
+  while (await devPage.app.text('Wrong e-mail or password').isHidden()) {
     await page.clock.runFor(1000);
     fakeSeconds += 1;
   }
@@ -155,7 +151,7 @@ test('without a webcam, switching it off brings the stand-in camera back', async
   await page.goto('/');
   await devPage.pair();
   await devPage.unlock('Priya');
-  await expect(devPage.app.getByText('No camera found')).toBeVisible();
+  await expect(devPage.app.text('No camera found')).toBeVisible();
 
   await devPage.switch('Use the webcam').uncheck();
   await devPage.stamp('Maya');
@@ -167,17 +163,17 @@ test('a reset code arrives in the inbox, and the page works on with the new pass
   devPage,
   page,
 }) => {
-  await devPage.type("Owner's e-mail", await devPage.copy('E-mail'));
-  await devPage.tap('Forgot your password?');
-  await devPage.tap('Send a code');
+  await devPage.app.field("Owner's e-mail").fill(await devPage.copy('E-mail'));
+  await devPage.app.tap('Forgot your password?');
+  await devPage.app.tap('Send a code');
 
   await devPage.button('Inbox 1').click();
   const [code] = (await page.getByRole('article').innerText()).match(
     /\d{4} ?\d{4}/,
   );
-  await devPage.type('Code', code);
-  await devPage.type('New password', 'another long password');
-  await devPage.tap('Change password');
+  await devPage.app.field('Code').fill(code);
+  await devPage.app.field('New password').fill('another long password');
+  await devPage.app.tap('Change password');
   await devPage.pair('another long password');
 
   await expect(devPage.button('Sign this phone out')).toBeEnabled();
@@ -188,15 +184,15 @@ test('the phone runs in one tab at a time', async ({
   page,
   context,
 }) => {
-  await expect(devPage.app.getByText('Set up this phone')).toBeVisible();
+  await expect(devPage.app.deviceSetup).toBeVisible();
   const secondTab = await context.newPage();
   await secondTab.goto('/');
   const {app} = new DevPage(secondTab);
-  await expect(app.getByText('open in another tab')).toBeVisible();
+  await expect(app.text('open in another tab')).toBeVisible();
 
   await page.close();
 
-  await expect(app.getByText('Set up this phone')).toBeVisible();
+  await expect(app.deviceSetup).toBeVisible();
 });
 
 test('other sites cannot call the routes behind the page', async ({

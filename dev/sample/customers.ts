@@ -46,7 +46,7 @@ export const CUSTOMERS: Customer[] = [
   {name: 'Дмитрий', program: 'coffee', stamps: 8},
   {name: 'Freya', program: 'bakery', stamps: 0, rewardsWaiting: 1},
   {name: 'Mateo', program: 'coffee', stamps: 1, noPushToken: true},
-  {name: 'Þóra', program: 'coffee', stamps: 0, rewardsGiven: 1},
   {name: 'Imani', program: 'bakery', stamps: 5},
+  {name: 'Þóra', program: 'coffee', stamps: 0, rewardsGiven: 1},
   {name: 'Oliver', program: 'coffee', stamps: 7},
 ];

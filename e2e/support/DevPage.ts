@@ -1,11 +1,14 @@
-import type {FrameLocator, Page} from '@playwright/test';
+import type {Page} from '@playwright/test';
+import {PhoneApp} from './app/PhoneApp';
 
 /** The dev page, used with nothing but what it shows. */
 export class DevPage {
-  readonly app: FrameLocator;
+  readonly app: PhoneApp;
 
   constructor(private readonly page: Page) {
-    this.app = page.getByTitle('The app').contentFrame();
+    // A frame finds elements as a page does, which is all that these tests ask of it.
+    const frame = page.getByTitle('The app').contentFrame();
+    this.app = new PhoneApp(frame as unknown as Page);
   }
 
   button(name: string | RegExp) {
@@ -31,32 +34,20 @@ export class DevPage {
     return this.page.evaluate(() => navigator.clipboard.readText());
   }
 
-  async tap(name: string | RegExp) {
-    await this.app.getByRole('button', {name}).click();
-  }
-
-  async type(label: string, text: string) {
-    await this.app.getByRole('textbox', {name: label, exact: true}).fill(text);
-  }
-
   async pair(password?: string) {
-    await this.type("Owner's e-mail", await this.copy('E-mail'));
-    await this.type('Password', password ?? (await this.copy('Password')));
-    await this.tap('Pair this phone');
-    await this.tap('Start stamping');
+    await this.app.submitSetup({
+      email: await this.copy('E-mail'),
+      password: password ?? (await this.copy('Password')),
+    });
+    await this.app.tap('Start stamping');
   }
 
-  async unlock(firstName: string) {
-    const pin = await this.copy(firstName);
-    await this.tap(firstName);
-    for (const digit of pin) {
-      await this.tap(new RegExp(`^${digit}$`));
-    }
-    await this.app.getByRole('button', {name: 'Enter serial'}).waitFor();
+  async unlock(displayName: string) {
+    await this.app.signIn({displayName, pin: await this.copy(displayName)});
   }
 
   async stamp(customer: string) {
     await this.holdUp(customer);
-    await this.tap('Give 1 stamp');
+    await this.app.give();
   }
 }
