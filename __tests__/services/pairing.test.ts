@@ -77,6 +77,26 @@ describe('a phone with a stamp waiting', () => {
     expect(shop.ada.stampCount).toBe(5);
   });
 
+  describe('whose keychain goes on throwing', () => {
+    beforeEach(async () => {
+      shop.planDisk = ({place, action}) =>
+        place === 'keychain' && action === 'read' ? {fault: 'fails'} : {};
+      await shop.restart();
+      await shop.time.pass(15 * SECOND);
+    });
+
+    test('can be paired again', async () => {
+      expect(shop.state).toEqual(inSetup('secret_missing'));
+      await expectSentAfterPairingAgain();
+    });
+
+    test('still opens by itself if the keychain recovers', async () => {
+      shop.mend();
+      await shop.time.pass(15 * SECOND);
+      expect(shop.ada.stampCount).toBe(5);
+    });
+  });
+
   test.each([
     ['lost', null],
     ['garbled', '\u0001'],

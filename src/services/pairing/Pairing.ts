@@ -22,6 +22,8 @@ import {
   type PairingSecrets,
 } from './PairingRecords';
 
+const FAILED_STARTS_BEFORE_SETUP = 3;
+
 /** Why the phone is not paired. After `device_unknown` and `secret_missing` its queue is kept. */
 export type SetupReason =
   | PairingEnding
@@ -159,10 +161,16 @@ export class Pairing extends Observable {
       await succeeds(this.host.platform.keychain.clear());
       return this.enter({phase: 'setup', reason: {cause: 'first_launch'}});
     }
-    const secrets = await this.records.readSecrets();
-    return secrets
-      ? this.open(secrets)
-      : this.enter({phase: 'setup', reason: {cause: 'secret_missing'}});
+    const offerSetup = (): void =>
+      this.enter({phase: 'setup', reason: {cause: 'secret_missing'}});
+    const secrets = await this.records.readSecrets().catch((error: unknown) => {
+      // A keychain can fail for good, and then only pairing again gets the queue sent.
+      if (this.startFailures >= FAILED_STARTS_BEFORE_SETUP) {
+        offerSetup();
+      }
+      throw error;
+    });
+    return secrets ? this.open(secrets) : offerSetup();
   }
 
   private async adopt(secrets: PairingSecrets, ownerId: string): Promise<void> {
