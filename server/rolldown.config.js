@@ -13,7 +13,7 @@ export default defineConfig({
   output: {
     dir: 'dist',
     cleanDir: true,
-    chunkFileNames: 'shared.js',
+    chunkFileNames: 'shared-[hash].js',
     keepNames: true,
   },
 });

@@ -9,11 +9,11 @@ import {
 } from '@countermark/contract';
 import type {DeviceCaller} from '../access/access';
 import {toCard} from '../cards/toCard';
-import type {LockedCard, StaffOrBranch, StoredEvent} from './eventStatements';
+import type {LockedCard, KnownId, StoredEvent} from './eventStatements';
 
 /** The business's records that one request's events name. */
 export interface LedgerRecords {
-  staffAndBranches: StaffOrBranch[];
+  knownIds: KnownId[];
   cards: LockedCard[];
   events: StoredEvent[];
 }
@@ -39,16 +39,16 @@ export class Ledger {
   readonly changedCards = new Set<Card>();
   private readonly cards: Map<string, LockedCard>;
   private readonly events: Map<string, StoredEvent>;
-  private readonly staffAndBranches: StaffOrBranch[];
+  private readonly knownIds: KnownId[];
 
   constructor(
     private readonly device: DeviceCaller,
     private readonly receivedAt: Date,
-    {cards, events, staffAndBranches}: LedgerRecords,
+    {cards, events, knownIds}: LedgerRecords,
   ) {
     this.cards = new Map(cards.map(card => [serialKey(card.serial), card]));
     this.events = new Map(events.map(event => [event.id, event]));
-    this.staffAndBranches = staffAndBranches;
+    this.knownIds = knownIds;
   }
 
   enter(event: StampEvent): EventResult {
@@ -118,11 +118,9 @@ export class Ledger {
   }
 
   private find(
-    kind: StaffOrBranch['kind'],
+    kind: KnownId['kind'],
     id: string | null | undefined,
-  ): StaffOrBranch | undefined {
-    return this.staffAndBranches.find(
-      row => row.kind === kind && row.id === id,
-    );
+  ): KnownId | undefined {
+    return this.knownIds.find(row => row.kind === kind && row.id === id);
   }
 }

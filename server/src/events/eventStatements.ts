@@ -9,24 +9,14 @@ export interface LockedCard extends Card {
   programDeactivatedAt: Date | null;
 }
 
-export interface StaffOrBranch {
-  kind: 'staff' | 'branch';
+export interface KnownId {
+  kind: 'event' | 'staff' | 'branch';
   id: string;
   deactivatedAt: Date | null;
 }
 
 const EVENT_COLUMNS = `id, "businessId", "cardId", "cardSerial", type, delta, reason, "staffId", "deviceId",
   "branchId", "occurredAt", "receivedAt", "countedAt", "rejectCode", "cardAfter"`;
-
-export const findStaffAndBranches = prepared<
-  [businessId: string, staffIds: string[], branchIds: string[]],
-  StaffOrBranch
->(
-  'find_staff_and_branches',
-  `SELECT 'staff' AS kind, id, "deactivatedAt" FROM staff_members WHERE "businessId" = $1 AND id = ANY($2)
-   UNION ALL
-   SELECT 'branch', id, NULL FROM branches WHERE "businessId" = $1 AND id = ANY($3)`,
-);
 
 export const lockCards = prepared<
   [businessId: string, serialKeys: string[]],
@@ -39,6 +29,24 @@ export const lockCards = prepared<
    WHERE card."businessId" = $1 AND "serialKey" = ANY($2)
    ORDER BY card.id
    FOR NO KEY UPDATE OF card`,
+);
+
+// One statement for three tables, because round trips are most of what a stamp costs.
+export const findKnownIds = prepared<
+  [
+    businessId: string,
+    eventIds: string[],
+    staffIds: string[],
+    branchIds: string[],
+  ],
+  KnownId
+>(
+  'find_known_ids',
+  `SELECT 'event' AS kind, id, NULL AS "deactivatedAt" FROM stamp_events WHERE "businessId" = $1 AND id = ANY($2)
+   UNION ALL
+   SELECT 'staff', id, "deactivatedAt" FROM staff_members WHERE "businessId" = $1 AND id = ANY($3)
+   UNION ALL
+   SELECT 'branch', id, NULL FROM branches WHERE "businessId" = $1 AND id = ANY($4)`,
 );
 
 export const findEvents = prepared<

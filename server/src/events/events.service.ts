@@ -12,7 +12,7 @@ import type {DeviceCaller} from '../access/access';
 import {CLOCK, type Clock} from '../clock';
 import {
   findEvents,
-  findStaffAndBranches,
+  findKnownIds,
   lockCards,
   storeEventsAndCards,
 } from './eventStatements';
@@ -28,21 +28,22 @@ async function lockAndRead(
   businessId: string,
   events: StampEvent[],
 ): Promise<LedgerRecords> {
-  const staffAndBranches = await findStaffAndBranches(transaction, [
-    businessId,
-    [...new Set(events.map(event => event.staffId))],
-    [...new Set(events.flatMap(event => event.branchId ?? []))],
-  ]);
   const cards = await lockCards(transaction, [
     businessId,
     events.map(event => serialKey(event.cardSerial)),
   ]);
   // Only after the lock: whoever held it may have stored these very ids.
-  const stored = await findEvents(transaction, [
+  const ids = events.map(event => event.id);
+  const knownIds = await findKnownIds(transaction, [
     businessId,
-    events.map(event => event.id),
+    ids,
+    [...new Set(events.map(event => event.staffId))],
+    [...new Set(events.flatMap(event => event.branchId ?? []))],
   ]);
-  return {staffAndBranches, cards, events: stored};
+  const stored = knownIds.some(({kind}) => kind === 'event')
+    ? await findEvents(transaction, [businessId, ids])
+    : [];
+  return {knownIds, cards, events: stored};
 }
 
 async function store(

@@ -21,6 +21,8 @@ import {found} from '../database/found';
 import {mapPage} from '../database/paging';
 import {findBlockedCards} from './blockedCards';
 
+const FEW_MATCHES = 1000;
+
 export interface Recipient {
   cardId: string;
   hasPass: boolean;
@@ -49,6 +51,27 @@ function matching(
   return cards;
 }
 
+/** To fill a page with rare matches, PostgreSQL would walk the whole name index. One table scan is far quicker. */
+async function narrowIfFew(cards: CardQuery): Promise<void> {
+  const some = await cards
+    .clone()
+    .select('card.id', 'id')
+    .limit(FEW_MATCHES)
+    .getRawMany<{id: string}>();
+  if (some.length < FEW_MATCHES) {
+    cards.andWhere({id: Any(some.map(({id}) => id))});
+  }
+}
+
+/** With a join, TypeORM's own count is a DISTINCT, which sorts every match. */
+async function count(cards: CardQuery): Promise<number> {
+  const row = await cards
+    .clone()
+    .select('count(*)::int', 'total')
+    .getRawOne<{total: number}>();
+  return row?.total ?? 0;
+}
+
 @Injectable()
 export class AudienceService {
   constructor(
@@ -61,12 +84,10 @@ export class AudienceService {
     {cursor, ...filter}: AudienceQuery,
   ): Promise<AudiencePage> {
     const cards = matching(cardsOf(this.db, businessId), filter);
-    const [page, counted, time] = await Promise.all([
+    await narrowIfFew(cards);
+    const [page, total, time] = await Promise.all([
       pageByName(cards, businessId, cursor),
-      cards
-        .clone()
-        .select('count(*)::int', 'total')
-        .getRawOne<{total: number}>(),
+      count(cards),
       this.businesses.time(businessId),
     ]);
     const blocked = await findBlockedCards(
@@ -75,7 +96,7 @@ export class AudienceService {
       time,
     );
     return {
-      total: counted?.total ?? 0,
+      total,
       ...mapPage(page, card => ({
         cardId: card.id,
         serial: card.serial,

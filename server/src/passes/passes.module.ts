@@ -1,6 +1,6 @@
 import {Module} from '@nestjs/common';
 import {EntityManager} from 'typeorm';
-import {findPassCard} from './findPassCard';
+import {createCardFinder} from './createCardFinder';
 import {
   PASS_NOTIFIER,
   PASS_NOTIFIER_FACTORY,
@@ -14,7 +14,7 @@ import {PassUpdateWorker} from './passUpdate.worker';
       provide: PASS_NOTIFIER,
       inject: [PASS_NOTIFIER_FACTORY, EntityManager],
       useFactory: (create: PassNotifierFactory | null, db: EntityManager) =>
-        create && create({findCard: cardId => findPassCard(db, cardId)}),
+        create && create({findCard: createCardFinder(db)}),
     },
     PassUpdateWorker,
   ],
