@@ -106,6 +106,29 @@ test.each([
   }).toMatchObject(refusal(status, code));
 });
 
+test('a body is read with a byte order mark, or refused if it is not UTF-8', async () => {
+  const addBranch = body =>
+    sendRaw('POST', '/owner/branches', shop.owner.headers, body);
+
+  expect((await addBranch('\ufeff{"name":"Café"}')).body.name).toBe('Café');
+  expect(
+    await addBranch(Buffer.from('{"name":"Café"}', 'latin1')),
+  ).toMatchObject(refusal(400, 'invalid_request'));
+});
+
+test('a route that takes no body accepts a Content-Type without one', async () => {
+  const {deviceId} = await pairPhone(server.url, shop.owner);
+
+  const {body} = await sendRaw(
+    'POST',
+    `/owner/devices/${deviceId}/revoke`,
+    shop.owner.headers,
+    '',
+  );
+
+  expect(body.status).toBe('revoked');
+});
+
 test('a refusal names each wrong field', async () => {
   const {body} = await shop.owner.send('POST', '/owner/staff', {
     displayName: ' ',

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {cardReplySchema} from '@countermark/contract';
+import {DataSource} from 'typeorm';
 import {afterAll, beforeAll, describe, expect, test} from 'vitest';
 import {MINUTE_MS} from '../src/clock';
 import {refusal} from './support/client';
@@ -24,6 +25,11 @@ describe('across two processes', () => {
   let second;
   let phones;
   beforeAll(async () => {
+    // As an administrator might. The server must not depend on the default.
+    const dataSource = server.app.get(DataSource);
+    await dataSource.query(
+      `ALTER DATABASE ${dataSource.driver.database} SET default_transaction_isolation = serializable`,
+    );
     second = await startServerProcess({DATABASE_URL: server.databaseUrl});
     phones = [shop.phone, shop.phone.via(second.url)];
   });

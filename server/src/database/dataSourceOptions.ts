@@ -1,3 +1,4 @@
+import {Socket} from 'node:net';
 import type {DataSourceOptions} from 'typeorm';
 import {AttemptCounterEntity} from '../auth/attemptCounter.entity';
 import {OwnerAccountEntity} from '../auth/ownerAccount.entity';
@@ -44,17 +45,28 @@ export function dataSourceOptions(url: string): PostgresOptions {
   };
 }
 
+const TIME_LIMIT_MS = 30 * SECOND_MS;
+
+/** A database that vanishes without closing its sockets would otherwise tie up the pool until TCP gives up. */
+function createWatchedSocket(): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(TIME_LIMIT_MS + 5 * SECOND_MS, () =>
+    socket.destroy(),
+  );
+}
+
 /** For serving requests. Migrations go without these time limits. */
 export function poolOptions(config: Config): PostgresOptions {
   return {
     ...dataSourceOptions(config.databaseUrl),
     poolSize: config.databasePoolSize,
     extra: {
-      keepAlive: true,
-      keepAliveInitialDelayMillis: 10 * SECOND_MS,
-      statement_timeout: 30 * SECOND_MS,
+      stream: createWatchedSocket,
+      // Our locking counts on seeing what the last holder committed, whatever the database's default.
+      options: '-c default_transaction_isolation=read\\ committed',
+      statement_timeout: TIME_LIMIT_MS,
       // Frees the cards that a frozen or unplugged server had locked.
-      idle_in_transaction_session_timeout: 30 * SECOND_MS,
+      idle_in_transaction_session_timeout: TIME_LIMIT_MS,
     },
   };
 }

@@ -58,8 +58,9 @@ export const findEvents = prepared<
 );
 
 // Numbered in request order but inserted in id order, so that two requests that share ids cannot deadlock.
+// The card ids come twice because the planner cannot see into JSON, and would scan the table.
 export const storeEventsAndCards = prepared<
-  [eventsJson: string, cardsJson: string],
+  [eventsJson: string, cardsJson: string, cardIds: string[]],
   {inserted: number}
 >(
   'store_events_and_cards',
@@ -76,7 +77,7 @@ export const storeEventsAndCards = prepared<
      SET "stampCount" = changed."stampCount", "pendingRewards" = changed."pendingRewards",
          "rewardsRedeemed" = changed."rewardsRedeemed", version = changed.version
      FROM json_populate_recordset(NULL::cards, $2) changed
-     WHERE cards.id = changed.id
+     WHERE cards.id = changed.id AND cards.id = ANY($3)
    )
    SELECT count(*)::int AS inserted FROM inserted`,
 );

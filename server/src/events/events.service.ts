@@ -56,6 +56,7 @@ async function store(
   const [outcome] = await storeEventsAndCards(transaction, [
     JSON.stringify(newEvents),
     JSON.stringify([...changedCards]),
+    [...changedCards].map(card => card.id),
   ]);
   if (outcome?.inserted !== newEvents.length) {
     throw new IdTakenError();

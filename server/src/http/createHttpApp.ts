@@ -17,6 +17,7 @@ import {
   refuseMalformedPath,
 } from './errorReplies';
 import {serveOpenApi} from './openApi';
+import {parseJsonBody} from './parseJsonBody';
 import {RequestLog} from './RequestLog';
 
 export async function createHttpApp(
@@ -40,7 +41,7 @@ export async function createHttpApp(
   const app = await NestFactory.create<NestFastifyApplication>(
     module,
     adapter,
-    {logger: asNestLogger(log), abortOnError: false},
+    {logger: asNestLogger(log), abortOnError: false, bodyParser: false},
   );
   app.useSecurityHeaders();
   app.useGlobalFilters(new ErrorFilter());
@@ -50,8 +51,11 @@ export async function createHttpApp(
         new ApiError('invalid_request', describeIssues(issues)),
     }),
   );
+  const fastify = adapter.getInstance();
+  fastify.removeAllContentTypeParsers();
+  fastify.addContentTypeParser('*', {parseAs: 'buffer'}, parseJsonBody);
   // Replies hold names and PIN hashes, which must not outlive a wipe in a phone's HTTP cache.
-  adapter.getInstance().addHook('onRequest', (_request, reply, done) => {
+  fastify.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');
     done();
   });
