@@ -102,7 +102,7 @@ test('filters narrow the audience by card, closeness to a reward and stamp count
   await app.page.clock.fastForward('01:00');
   await synced;
   await app.openAudience();
-  const rows = app.customer('••');
+  const rows = app.customer('· #');
 
   await app.field('Stamps to reward, at most').fill(' 2');
   await expect(rows).toHaveText([/Ana/, /Cleo/]);

@@ -37,6 +37,21 @@ test('Today says it needs a connection when nothing is cached, and recovers by i
   await expect(till.figure('Stamps', 0)).toBeVisible();
 });
 
+test('Today takes in a stamp that arrives while it is open', async ({
+  till,
+  business,
+}) => {
+  const held = [];
+  await till.page.route('**/api/events', route => void held.push(route));
+  await till.scan(await business.addCard());
+  await till.give();
+  await till.openTab('Today');
+  await expect(till.figure('Stamps', 0)).toBeVisible();
+
+  await held[0].continue();
+  await expect(till.figure('Stamps', 1)).toBeVisible();
+});
+
 test.describe('in Santiago, on the night that has no midnight', () => {
   test.use({businessTimezone: 'America/Santiago'});
 

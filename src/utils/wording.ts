@@ -19,7 +19,7 @@ export function formatCountdown(ms: number): string {
 
 /** Tells apart customers who share a first name. */
 export function serialEnding(serial: string): string {
-  return `••${Array.from(serial).slice(-4).join('')}`;
+  return `#${Array.from(serial).slice(-4).join('')}`;
 }
 
 export function initialsOf(name: string): string {
@@ -45,7 +45,7 @@ export function describeEvent({
 
 /** Keeps a right-to-left name from reordering the words and numbers beside it. */
 export function isolate(name: string): string {
-  return /[\u0590-\u08ff]/.test(name) ? `\u2068${name}\u2069` : name;
+  return /[\u0590-\u08ff]/.test(name) ? `\u200e\u2068${name}\u2069` : name;
 }
 
 export function joinDetails(...parts: (string | false | undefined)[]): string {

@@ -16,10 +16,11 @@ import {useOnReconnect} from '../../hooks/useOnReconnect';
 import {isOutage} from '../../services/api/ServerLink';
 import {describeFailure} from '../../utils/describeFailure';
 import {formatDate} from '../../utils/formatTime';
+import {succeeds} from '../../utils/succeeds';
 import {branchName, countOf, joinDetails} from '../../utils/wording';
 
 export function TodayScreen(): ReactElement {
-  const {today, directory} = useCounter();
+  const {today, directory, queue} = useCounter();
   const {latest} = useObserved(today);
   const {branches} = useObserved(directory).current;
   const timeOf = useBusinessTime();
@@ -28,7 +29,15 @@ export function TodayScreen(): ReactElement {
     isRunning,
     error,
   } = useAction(useCallback(() => today.refresh(), [today]));
-  useFocusEffect(useCallback(() => void refresh(), [refresh]));
+  useFocusEffect(
+    useCallback(() => {
+      void refresh();
+      // Stamps that were still on their way would be missing from that reply.
+      return queue.subscribe(
+        () => queue.waiting.size === 0 && succeeds(today.refresh()),
+      );
+    }, [refresh, queue, today]),
+  );
   useOnReconnect(() => error && refresh());
 
   if (!latest) {
