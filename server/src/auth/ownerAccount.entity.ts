@@ -16,7 +16,7 @@ export class OwnerAccountEntity {
   staffId!: string;
 
   @OneToOne(() => StaffMemberEntity)
-  @JoinColumn({foreignKeyConstraintName: 'owner_accounts_staff'})
+  @JoinColumn()
   staff!: StaffMemberEntity;
 
   @Column('text')

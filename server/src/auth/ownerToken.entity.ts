@@ -1,11 +1,4 @@
-import {
-  Column,
-  Entity,
-  Index,
-  JoinColumn,
-  ManyToOne,
-  PrimaryColumn,
-} from 'typeorm';
+import {Column, Entity, Index, ManyToOne, PrimaryColumn} from 'typeorm';
 import {StaffMemberEntity} from '../staff/staffMember.entity';
 
 @Entity('owner_tokens')
@@ -18,7 +11,6 @@ export class OwnerTokenEntity {
   staffId!: string;
 
   @ManyToOne(() => StaffMemberEntity)
-  @JoinColumn({foreignKeyConstraintName: 'owner_tokens_staff'})
   staff!: StaffMemberEntity;
 
   @Column('timestamptz')

@@ -1,22 +1,9 @@
-import {
-  Column,
-  Entity,
-  ForeignKey,
-  Index,
-  PrimaryGeneratedColumn,
-} from 'typeorm';
-import {BusinessEntity} from '../businesses/business.entity';
+import {Column, Entity, Index} from 'typeorm';
+import {BusinessRecord} from '../businesses/BusinessRecord';
 
 @Entity('branches')
 @Index('branches_by_business', ['businessId'])
-export class BranchEntity {
-  @PrimaryGeneratedColumn('uuid')
-  id!: string;
-
-  @Column('uuid')
-  @ForeignKey(() => BusinessEntity, {name: 'branches_business'})
-  businessId!: string;
-
+export class BranchEntity extends BusinessRecord {
   @Column('text')
   name!: string;
 }

@@ -7,7 +7,7 @@ import {StaffService} from '../staff/staff.service';
 import {BusinessEntity} from './business.entity';
 import {newBusinessSchema, type NewBusiness} from './newBusiness';
 
-export interface CreatedBusiness {
+interface CreatedBusiness {
   businessId: string;
   /** The first owner. */
   staffId: string;

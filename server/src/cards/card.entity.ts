@@ -1,14 +1,5 @@
-import {
-  Check,
-  Column,
-  Entity,
-  ForeignKey,
-  Index,
-  JoinColumn,
-  ManyToOne,
-  PrimaryGeneratedColumn,
-} from 'typeorm';
-import {BusinessEntity} from '../businesses/business.entity';
+import {Check, Column, Entity, Index, ManyToOne} from 'typeorm';
+import {BusinessRecord} from '../businesses/BusinessRecord';
 import {ProgramEntity} from '../programs/program.entity';
 
 export const PASS_IS_DUE =
@@ -24,19 +15,11 @@ export const PASS_IS_DUE =
   'cards_counts_not_negative',
   '"stampCount" >= 0 AND "pendingRewards" >= 0 AND "rewardsRedeemed" >= 0',
 )
-export class CardEntity {
-  @PrimaryGeneratedColumn('uuid')
-  id!: string;
-
-  @Column('uuid')
-  @ForeignKey(() => BusinessEntity, {name: 'cards_business'})
-  businessId!: string;
-
+export class CardEntity extends BusinessRecord {
   @Column('uuid')
   programId!: string;
 
   @ManyToOne(() => ProgramEntity)
-  @JoinColumn({foreignKeyConstraintName: 'cards_program'})
   program!: ProgramEntity;
 
   @Column('text')

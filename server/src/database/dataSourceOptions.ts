@@ -15,6 +15,7 @@ import {MessageEntity} from '../messages/message.entity';
 import {ProgramEntity} from '../programs/program.entity';
 import {StaffMemberEntity} from '../staff/staffMember.entity';
 import {InitialSchema1799280000000} from './migrations/1799280000000-InitialSchema';
+import {PostgresNamingStrategy} from './PostgresNamingStrategy';
 
 type PostgresOptions = Extract<DataSourceOptions, {type: 'postgres'}>;
 
@@ -27,6 +28,7 @@ export function dataSourceOptions(url: string): PostgresOptions {
     // This choice means gen_random_uuid(), which is built in and needs no extension.
     uuidExtension: 'pgcrypto',
     installExtensions: false,
+    namingStrategy: new PostgresNamingStrategy(),
     entities: [
       AttemptCounterEntity,
       BranchEntity,

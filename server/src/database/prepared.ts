@@ -1,7 +1,7 @@
 import type {PoolClient, QueryResultRow} from 'pg';
 import type {EntityManager} from 'typeorm';
 
-export type PreparedQuery<Values, Row> = (
+type PreparedQuery<Values, Row> = (
   manager: EntityManager,
   values: Values,
 ) => Promise<Row[]>;

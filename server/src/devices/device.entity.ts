@@ -1,26 +1,13 @@
 import type {DeviceStatus} from '@countermark/contract';
-import {
-  Column,
-  Entity,
-  ForeignKey,
-  Index,
-  PrimaryGeneratedColumn,
-} from 'typeorm';
+import {Column, Entity, ForeignKey, Index} from 'typeorm';
 import {BranchEntity} from '../branches/branch.entity';
-import {BusinessEntity} from '../businesses/business.entity';
+import {BusinessRecord} from '../businesses/BusinessRecord';
 
 @Entity('devices')
 @Index('devices_by_business', ['businessId'])
-export class DeviceEntity {
-  @PrimaryGeneratedColumn('uuid')
-  id!: string;
-
-  @Column('uuid')
-  @ForeignKey(() => BusinessEntity, {name: 'devices_business'})
-  businessId!: string;
-
+export class DeviceEntity extends BusinessRecord {
   @Column('uuid', {nullable: true})
-  @ForeignKey(() => BranchEntity, {name: 'devices_branch'})
+  @ForeignKey(() => BranchEntity)
   branchId!: string | null;
 
   @Column('text')

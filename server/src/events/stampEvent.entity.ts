@@ -36,7 +36,7 @@ export class StampEventEntity {
   seq!: string;
 
   @Column('uuid', {nullable: true})
-  @ForeignKey(() => CardEntity, {name: 'stamp_events_card'})
+  @ForeignKey(() => CardEntity)
   cardId!: string | null;
 
   @Column('text')

@@ -16,11 +16,11 @@ export const COUNTS_TOWARD_LIMIT = "status NOT IN ('skipped_rate', 'failed')";
 })
 export class DeliveryEntity {
   @PrimaryColumn('integer')
-  @ForeignKey(() => MessageEntity, {name: 'deliveries_message'})
+  @ForeignKey(() => MessageEntity)
   messageSeq!: number;
 
   @PrimaryColumn('uuid')
-  @ForeignKey(() => CardEntity, {name: 'deliveries_card'})
+  @ForeignKey(() => CardEntity)
   cardId!: string;
 
   @Column('text')

@@ -4,7 +4,6 @@ import {
   Entity,
   ForeignKey,
   Index,
-  JoinColumn,
   ManyToOne,
   PrimaryGeneratedColumn,
 } from 'typeorm';
@@ -23,7 +22,7 @@ export class MessageEntity {
   id!: string;
 
   @Column('uuid')
-  @ForeignKey(() => BusinessEntity, {name: 'messages_business'})
+  @ForeignKey(() => BusinessEntity)
   businessId!: string;
 
   @Column('text')
@@ -36,7 +35,6 @@ export class MessageEntity {
   authorId!: string;
 
   @ManyToOne(() => StaffMemberEntity)
-  @JoinColumn({foreignKeyConstraintName: 'messages_author'})
   author!: StaffMemberEntity;
 
   @Column('timestamptz')

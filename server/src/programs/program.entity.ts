@@ -1,22 +1,9 @@
-import {
-  Column,
-  Entity,
-  ForeignKey,
-  Index,
-  PrimaryGeneratedColumn,
-} from 'typeorm';
-import {BusinessEntity} from '../businesses/business.entity';
+import {Column, Entity, Index} from 'typeorm';
+import {BusinessRecord} from '../businesses/BusinessRecord';
 
 @Entity('programs')
 @Index('programs_by_business', ['businessId'])
-export class ProgramEntity {
-  @PrimaryGeneratedColumn('uuid')
-  id!: string;
-
-  @Column('uuid')
-  @ForeignKey(() => BusinessEntity, {name: 'programs_business'})
-  businessId!: string;
-
+export class ProgramEntity extends BusinessRecord {
   @Column('text')
   name!: string;
 

@@ -1,23 +1,10 @@
 import type {Role} from '@countermark/contract';
-import {
-  Column,
-  Entity,
-  ForeignKey,
-  Index,
-  PrimaryGeneratedColumn,
-} from 'typeorm';
-import {BusinessEntity} from '../businesses/business.entity';
+import {Column, Entity, Index} from 'typeorm';
+import {BusinessRecord} from '../businesses/BusinessRecord';
 
 @Entity('staff_members')
 @Index('staff_members_by_business', ['businessId'])
-export class StaffMemberEntity {
-  @PrimaryGeneratedColumn('uuid')
-  id!: string;
-
-  @Column('uuid')
-  @ForeignKey(() => BusinessEntity, {name: 'staff_members_business'})
-  businessId!: string;
-
+export class StaffMemberEntity extends BusinessRecord {
   @Column('text')
   displayName!: string;
 

@@ -71,7 +71,7 @@ export async function startServerProcess(
   };
 }
 
-export interface Ended {
+interface Ended {
   code: number | null;
   stdout: string;
   stderr: string;

@@ -25,7 +25,7 @@ export async function startServer(
   return {...server, databaseUrl, stranger: createClient(server.url)};
 }
 
-export type TestServer = Awaited<ReturnType<typeof startServer>>;
+type TestServer = Awaited<ReturnType<typeof startServer>>;
 
 /** A server on a database of its own, for the length of the calling file or `describe`. */
 export function serverForSuite(options: Options = {}) {

@@ -14,14 +14,14 @@ export class InitialSchema1799280000000 implements MigrationInterface {
 
       CREATE TABLE branches (
         "id" uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-        "businessId" uuid NOT NULL CONSTRAINT branches_business REFERENCES businesses,
+        "businessId" uuid NOT NULL REFERENCES businesses,
         "name" text NOT NULL
       );
       CREATE INDEX branches_by_business ON branches ("businessId");
 
       CREATE TABLE programs (
         "id" uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-        "businessId" uuid NOT NULL CONSTRAINT programs_business REFERENCES businesses,
+        "businessId" uuid NOT NULL REFERENCES businesses,
         "name" text NOT NULL,
         "stampsRequired" integer NOT NULL,
         "rewardTitle" text NOT NULL,
@@ -31,7 +31,7 @@ export class InitialSchema1799280000000 implements MigrationInterface {
 
       CREATE TABLE staff_members (
         "id" uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-        "businessId" uuid NOT NULL CONSTRAINT staff_members_business REFERENCES businesses,
+        "businessId" uuid NOT NULL REFERENCES businesses,
         "displayName" text NOT NULL,
         "role" text NOT NULL,
         "pinHash" text NOT NULL,
@@ -41,7 +41,7 @@ export class InitialSchema1799280000000 implements MigrationInterface {
       CREATE INDEX staff_members_by_business ON staff_members ("businessId");
 
       CREATE TABLE owner_accounts (
-        "staffId" uuid PRIMARY KEY CONSTRAINT owner_accounts_staff REFERENCES staff_members,
+        "staffId" uuid PRIMARY KEY REFERENCES staff_members,
         "email" text NOT NULL,
         "passwordHash" text NOT NULL,
         "resetCodeHash" text,
@@ -52,7 +52,7 @@ export class InitialSchema1799280000000 implements MigrationInterface {
 
       CREATE TABLE owner_tokens (
         "tokenHash" text PRIMARY KEY,
-        "staffId" uuid NOT NULL CONSTRAINT owner_tokens_staff REFERENCES staff_members,
+        "staffId" uuid NOT NULL REFERENCES staff_members,
         "expiresAt" timestamptz NOT NULL
       );
       CREATE INDEX owner_tokens_by_staff ON owner_tokens ("staffId");
@@ -66,8 +66,8 @@ export class InitialSchema1799280000000 implements MigrationInterface {
 
       CREATE TABLE devices (
         "id" uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-        "businessId" uuid NOT NULL CONSTRAINT devices_business REFERENCES businesses,
-        "branchId" uuid CONSTRAINT devices_branch REFERENCES branches,
+        "businessId" uuid NOT NULL REFERENCES businesses,
+        "branchId" uuid REFERENCES branches,
         "name" text NOT NULL,
         "secretHash" text NOT NULL,
         "status" text NOT NULL,
@@ -77,8 +77,8 @@ export class InitialSchema1799280000000 implements MigrationInterface {
 
       CREATE TABLE cards (
         "id" uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-        "businessId" uuid NOT NULL CONSTRAINT cards_business REFERENCES businesses,
-        "programId" uuid NOT NULL CONSTRAINT cards_program REFERENCES programs,
+        "businessId" uuid NOT NULL REFERENCES businesses,
+        "programId" uuid NOT NULL REFERENCES programs,
         "serial" text NOT NULL,
         "serialKey" text NOT NULL,
         "customerFirstName" text NOT NULL,
@@ -104,7 +104,7 @@ export class InitialSchema1799280000000 implements MigrationInterface {
         "id" uuid NOT NULL,
         "businessId" uuid NOT NULL,
         "seq" bigserial NOT NULL,
-        "cardId" uuid CONSTRAINT stamp_events_card REFERENCES cards,
+        "cardId" uuid REFERENCES cards,
         "cardSerial" text NOT NULL,
         "type" text NOT NULL,
         "delta" integer NOT NULL,
@@ -127,10 +127,10 @@ export class InitialSchema1799280000000 implements MigrationInterface {
       CREATE TABLE messages (
         "seq" serial PRIMARY KEY,
         "id" uuid NOT NULL,
-        "businessId" uuid NOT NULL CONSTRAINT messages_business REFERENCES businesses,
+        "businessId" uuid NOT NULL REFERENCES businesses,
         "text" text NOT NULL,
         "filter" jsonb NOT NULL,
-        "authorId" uuid NOT NULL CONSTRAINT messages_author REFERENCES staff_members,
+        "authorId" uuid NOT NULL REFERENCES staff_members,
         "createdAt" timestamptz NOT NULL,
         "recipientCount" integer NOT NULL,
         "sentCount" integer NOT NULL,
@@ -141,8 +141,8 @@ export class InitialSchema1799280000000 implements MigrationInterface {
       CREATE INDEX messages_by_age ON messages ("businessId", "seq");
 
       CREATE TABLE deliveries (
-        "messageSeq" integer NOT NULL CONSTRAINT deliveries_message REFERENCES messages,
-        "cardId" uuid NOT NULL CONSTRAINT deliveries_card REFERENCES cards,
+        "messageSeq" integer NOT NULL REFERENCES messages,
+        "cardId" uuid NOT NULL REFERENCES cards,
         "status" text NOT NULL,
         "sentAt" timestamptz,
         PRIMARY KEY ("messageSeq", "cardId")
