@@ -4,6 +4,7 @@ import {DataSource} from 'typeorm';
 import {afterAll, beforeAll, describe, expect, test} from 'vitest';
 import {MINUTE_MS} from '../src/clock';
 import {refusal} from './support/client';
+import {collideAt} from './support/collide';
 import {startServerProcess} from './support/serverProcess';
 import {correction, openShop, pairPhone, REWARD} from './support/shop';
 import {createClock, serverForSuite} from './support/testServer';
@@ -80,20 +81,23 @@ describe('across two processes', () => {
   test('the same ids sent at once for two cards, in opposite order, each count on one card only', async () => {
     for (let round = 0; round < 10; round++) {
       const cards = await shop.addCards(2);
-      const ids = Array.from({length: 9}, () => randomUUID());
+      const ids = Array.from({length: 99}, () => randomUUID());
 
-      const batches = await Promise.all(
-        [ids, ids.toReversed()].map((order, n) =>
-          sendBatch(
-            order.map(id => shop.event(cards[n], {id})),
-            phones[n],
-          ),
+      const batches = await collideAt(
+        'stamp_events IN SHARE MODE',
+        server,
+        [ids, ids.toReversed()].map(
+          (order, n) => () =>
+            sendBatch(
+              order.map(id => shop.event(cards[n], {id})),
+              phones[n],
+            ),
         ),
       );
 
       expect(outcomes(batches.flat()).sort()).toEqual([
-        ...Array(9).fill('applied'),
-        ...Array(9).fill('id_conflict'),
+        ...Array(99).fill('applied'),
+        ...Array(99).fill('id_conflict'),
       ]);
       expect((await Promise.all(cards.map(stampsOn))).sort()).toEqual([0, 9]);
     }

@@ -3,6 +3,7 @@ import {beforeEach, describe, expect, test} from 'vitest';
 import {AccountsService} from '../src/auth/accounts.service';
 import {MINUTE_MS} from '../src/clock';
 import {refusal} from './support/client';
+import {collideAt} from './support/collide';
 import {openShop, signIn} from './support/shop';
 import {createClock, serverForSuite} from './support/testServer';
 
@@ -122,9 +123,9 @@ describe('the team', () => {
   test('keeps one of two owners who remove each other at once', async () => {
     const pia = await addOwnerWithSignIn();
 
-    await Promise.all([
-      change(pia.staffId, {active: false}),
-      change(shop.owner.staffId, {active: false}, pia),
+    await collideAt('owner_accounts', server, [
+      () => change(pia.staffId, {active: false}),
+      () => change(shop.owner.staffId, {active: false}, pia),
     ]);
 
     expect(
