@@ -1,6 +1,7 @@
 import type {CardView} from '../../src/services/cards/cardView';
 import {delay} from '../../src/services/clock';
 import type {Counter} from '../../src/services/Counter';
+import type {Pairing} from '../../src/services/pairing/Pairing';
 import type {EventDraft} from '../../src/services/queue/EventIntent';
 import {succeeds} from '../../src/utils/succeeds';
 import type {Dice} from './Dice';
@@ -28,8 +29,11 @@ export class Cashier {
     private readonly shop: Shop,
     private readonly phoneNumber: number,
     readonly counter: Counter,
+    pairing: Pairing,
   ) {
-    counter.cards.subscribe(() => this.lookAtCards());
+    const lookAway = counter.cards.subscribe(() => this.lookAtCards());
+    // The screens of a pairing close with it.
+    pairing.subscribe(() => pairing.counter === counter || lookAway());
   }
 
   async serveCustomer(): Promise<void> {

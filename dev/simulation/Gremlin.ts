@@ -78,6 +78,9 @@ export class Gremlin {
     if (happens('clock jump', 0.08)) {
       phone.clockErrorMs += dice.pick([-1, 1]) * dice.pick(CLOCK_JUMPS_MS);
     }
+    if (happens('kill between customers', 0.05)) {
+      phone.kill();
+    }
     if (happens('lost keychain secret', 0.01)) {
       phone.kill();
       phone.disk.secret = null;

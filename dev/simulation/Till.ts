@@ -62,12 +62,13 @@ export class Till {
     if (this.shop.dice.chance(0.02)) {
       await this.pair();
     }
-    const counter = this.phone.app?.pairing.counter;
-    if (!counter) {
+    const pairing = this.phone.app?.pairing;
+    if (!pairing?.counter) {
       return;
     }
+    const {counter} = pairing;
     if (this.cashier?.counter !== counter) {
-      this.cashier = new Cashier(this.shop, this.phoneNumber, counter);
+      this.cashier = new Cashier(this.shop, this.phoneNumber, counter, pairing);
     }
     await this.cashier.serveCustomer();
   }

@@ -58,6 +58,7 @@ export const DISK_FAULTS: Record<
 
 /** These strike between two customers. */
 export const MISHAPS = [
+  'kill between customers',
   'clock jump',
   'spell offline',
   'lost keychain secret',
