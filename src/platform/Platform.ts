@@ -37,7 +37,7 @@ export interface CameraViewProps {
   onFailure(): void;
 }
 
-export interface Scanner {
+interface Scanner {
   useCameraAccess(): CameraAccess;
   /** Fills its parent. Mounted only while access is granted. */
   CameraView: ComponentType<CameraViewProps>;

@@ -1,6 +1,6 @@
 import {textSchema} from '../wire/primitives';
 
-export const SERIAL_MAX_LENGTH = 256;
+const SERIAL_MAX_LENGTH = 256;
 
 /** The whole QR payload, trimmed. It stays text: leading zeros count. */
 export const serialSchema = textSchema(1, SERIAL_MAX_LENGTH).refine(

@@ -22,7 +22,6 @@ export const errorBodySchema = z.object({
   code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
   message: z.string(),
 });
-export type ErrorBody = z.infer<typeof errorBodySchema>;
 
 /** A refusal in the server's own words. The server throws it and the client rethrows it. */
 export class ApiError extends Error {

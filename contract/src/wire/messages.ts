@@ -22,7 +22,7 @@ const stampBoundSchema = z
   .min(0, NOT_A_STAMP_COUNT)
   .max(MAX_PROGRAM_SIZE, NOT_A_STAMP_COUNT);
 
-export const audienceFilterSchema = z.object({
+const audienceFilterSchema = z.object({
   programId: idSchema.optional(),
   maxToReward: stampBoundSchema.optional(),
   minStamps: stampBoundSchema.optional(),

@@ -30,7 +30,7 @@ export function textSchema(min: number, max: number): z.ZodString {
     .meta({minLength: min, maxLength: max});
 }
 
-export const NAME_MAX_LENGTH = 80;
+const NAME_MAX_LENGTH = 80;
 export const nameSchema = textSchema(1, NAME_MAX_LENGTH);
 
 export const idSchema = z.guid('This must be a UUID.').toLowerCase();

@@ -15,7 +15,7 @@ import {readableOrNull} from '../storage/recordFormat';
 import type {RecordStore} from '../storage/RecordStore';
 
 const KEY_PREFIX = 'card:';
-export const CACHED_CARDS = 10_000;
+const CACHED_CARDS = 10_000;
 // Trimming reads every card, so it waits until there is this much to remove.
 export const TRIM_MARGIN = 500;
 
