@@ -7,7 +7,7 @@ import {refusal} from './support/client';
 import {collideAt} from './support/collide';
 import {startServerProcess} from './support/serverProcess';
 import {correction, openShop, pairPhone, REWARD} from './support/shop';
-import {createClock, serverForSuite} from './support/testServer';
+import {createClock, serverForSuite, startServer} from './support/testServer';
 
 const clock = createClock();
 const server = serverForSuite({clock});
@@ -154,6 +154,44 @@ test('a known id with another card is id_conflict and changes neither card', asy
 
   expect((await shop.stamp(second, {id})).rejectCode).toBe('id_conflict');
   expect([await stampsOn(first), await stampsOn(second)]).toEqual([1, 0]);
+});
+
+test('stamps that arrive together keep their own phone, business and fate', async ({
+  onTestFinished,
+}) => {
+  const quiet = await startServer(server.databaseUrl, {
+    clock,
+    settings: {LOG_LEVEL: 'silent'},
+  });
+  onTestFinished(quiet.close);
+  await server.app
+    .get(DataSource)
+    .query("ALTER TABLE stamp_events ADD CHECK (reason <> 'sabotage')");
+  const senders = [];
+  for (const cafe of [await openShop(server), await openShop(server)]) {
+    for (const reason of [null, 'sabotage', null]) {
+      const phone = await pairPhone(quiet.url, cafe.owner);
+      senders.push({cafe, phone, reason, card: await cafe.addCard()});
+    }
+  }
+
+  for (let round = 0; round < 5; round++) {
+    const replies = await Promise.all(
+      senders.map(({cafe, phone, card, reason}) =>
+        phone.send('POST', '/events', cafe.event(card, {reason})),
+      ),
+    );
+    expect(replies.map(({body}) => body.code ?? body.card.id)).toEqual(
+      senders.map(({card, reason}) => (reason ? 'internal' : card.id)),
+    );
+  }
+
+  for (const {cafe, phone, card, reason} of senders) {
+    const {events} = await cafe.lookUp(card);
+    expect(events.map(event => event.deviceId)).toEqual(
+      Array(reason ? 0 : 5).fill(phone.deviceId),
+    );
+  }
 });
 
 test('two businesses can use the same event id', async () => {

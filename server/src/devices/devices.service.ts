@@ -10,6 +10,7 @@ import type {DeviceRecord} from '@countermark/contract/owner';
 import {Inject, Injectable} from '@nestjs/common';
 import {EntityManager} from 'typeorm';
 import type {DeviceCaller} from '../access/access';
+import {batchByTurn} from '../batchByTurn';
 import {BranchEntity} from '../branches/branch.entity';
 import {CLOCK, type Clock} from '../clock';
 import {found} from '../database/found';
@@ -17,12 +18,12 @@ import {prepared} from '../database/prepared';
 import {randomToken, sha256} from '../secrets';
 import {DeviceEntity} from './device.entity';
 
-const findByCredentials = prepared<
-  [id: string | undefined, secretHash: string],
-  Pick<DeviceEntity, 'id' | 'businessId' | 'status'>
+const findDevices = prepared<
+  [ids: string[]],
+  Pick<DeviceEntity, 'id' | 'businessId' | 'secretHash' | 'status'>
 >(
-  'find_device',
-  'SELECT id, "businessId", status FROM devices WHERE id = $1 AND "secretHash" = $2',
+  'find_devices',
+  'SELECT id, "businessId", "secretHash", status FROM devices WHERE id = ANY($1)',
 );
 
 function toRecord(device: DeviceEntity): DeviceRecord {
@@ -32,6 +33,11 @@ function toRecord(device: DeviceEntity): DeviceRecord {
 
 @Injectable()
 export class DevicesService {
+  private readonly findById = batchByTurn(async (ids: string[]) => {
+    const devices = await findDevices(this.db, [ids]);
+    return ids.map(id => devices.find(device => device.id === id));
+  });
+
   constructor(
     private readonly db: EntityManager,
     @Inject(CLOCK) private readonly clock: Clock,
@@ -42,7 +48,8 @@ export class DevicesService {
     id: string | undefined,
     secret: string,
   ): Promise<DeviceCaller> {
-    const [device] = await findByCredentials(this.db, [id, sha256(secret)]);
+    const named = id ? await this.findById(id) : undefined;
+    const device = named?.secretHash === sha256(secret) ? named : undefined;
     if (device?.status === 'revoked') {
       throw new ApiError(
         'device_revoked',

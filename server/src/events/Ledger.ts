@@ -7,11 +7,10 @@ import {
   type RejectCode,
   type StampEvent,
 } from '@countermark/contract';
-import type {DeviceCaller} from '../access/access';
 import {toCard} from '../cards/toCard';
 import type {LockedCard, KnownId, StoredEvent} from './eventStatements';
 
-/** The business's records that one request's events name. */
+/** The business's records that one transaction's events name. */
 export interface LedgerRecords {
   knownIds: KnownId[];
   cards: LockedCard[];
@@ -33,7 +32,7 @@ function toResult({
   };
 }
 
-/** Judges one request's events in memory, in order, and collects what has to be written. */
+/** Judges one transaction's events in memory, in order, and collects what has to be written. */
 export class Ledger {
   readonly newEvents: StoredEvent[] = [];
   readonly changedCards = new Set<Card>();
@@ -42,7 +41,7 @@ export class Ledger {
   private readonly knownIds: KnownId[];
 
   constructor(
-    private readonly device: DeviceCaller,
+    private readonly businessId: string,
     private readonly receivedAt: Date,
     {cards, events, knownIds}: LedgerRecords,
   ) {
@@ -51,10 +50,10 @@ export class Ledger {
     this.knownIds = knownIds;
   }
 
-  enter(event: StampEvent): EventResult {
+  enter(event: StampEvent, deviceId: string): EventResult {
     const known = this.events.get(event.id);
     if (!known) {
-      return toResult(this.judge(event));
+      return toResult(this.judge(event, deviceId));
     }
     const occurredAt = known.occurredAt.toISOString();
     return isSameEvent(event, {...known, occurredAt})
@@ -68,7 +67,7 @@ export class Ledger {
     return {id, state: 'rejected', rejectCode, receivedAt};
   }
 
-  private judge(event: StampEvent): StoredEvent {
+  private judge(event: StampEvent, deviceId: string): StoredEvent {
     const card = this.cards.get(serialKey(event.cardSerial));
     const verdict = judgeEvent(event, {
       card: card && {
@@ -87,6 +86,7 @@ export class Ledger {
     }
     return this.record(
       event,
+      deviceId,
       card,
       verdict.applied ? null : verdict.rejectCode,
     );
@@ -94,15 +94,16 @@ export class Ledger {
 
   private record(
     event: StampEvent,
+    deviceId: string,
     card: Card | undefined,
     rejectCode: RejectCode | null,
   ): StoredEvent {
-    const {receivedAt, device} = this;
+    const {businessId, receivedAt} = this;
     const occurredAt = new Date(event.occurredAt);
     const stored: StoredEvent = {
+      businessId,
+      deviceId,
       ...event,
-      businessId: device.businessId,
-      deviceId: device.deviceId,
       cardId: card?.id ?? null,
       reason: event.reason ?? null,
       branchId: event.branchId ?? null,

@@ -20,12 +20,11 @@ export class EventsController {
 
   @Post()
   @Replies(eventResultSchema, 'The result, which a resend gets again')
-  async send(
+  send(
     @Caller() device: DeviceCaller,
     @Body({schema: submittedEventSchema}) event: SubmittedEvent,
-  ): Promise<EventResult | undefined> {
-    const [result] = await this.events.apply(device, [event]);
-    return result;
+  ): Promise<EventResult> {
+    return this.events.applyOne(device, event);
   }
 
   @Post('batch')
@@ -34,6 +33,6 @@ export class EventsController {
     @Caller() device: DeviceCaller,
     @Body({schema: eventBatchSchema}) {events}: EventBatch,
   ): Promise<BatchReply> {
-    return {results: await this.events.apply(device, events)};
+    return {results: await this.events.applyBatch(device, events)};
   }
 }

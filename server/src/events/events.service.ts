@@ -9,7 +9,9 @@ import {
 import {Inject, Injectable} from '@nestjs/common';
 import {EntityManager} from 'typeorm';
 import type {DeviceCaller} from '../access/access';
+import {batchByTurn} from '../batchByTurn';
 import {CLOCK, type Clock} from '../clock';
+import {isDatabaseOutage} from '../database/databaseErrors';
 import {
   findEvents,
   findKnownIds,
@@ -22,6 +24,17 @@ const MOST_TRIES = 3;
 
 /** Another request stored one of the ids first, without sharing a card lock with this one. */
 class IdTakenError extends Error {}
+
+interface Submission {
+  id: string;
+  deviceId: string;
+  /** Missing if it fails the schema. */
+  event?: StampEvent;
+}
+
+function toSubmission(deviceId: string, body: SubmittedEvent): Submission {
+  return {id: body.id, deviceId, event: stampEventSchema.safeParse(body).data};
+}
 
 async function lockAndRead(
   transaction: EntityManager,
@@ -65,33 +78,60 @@ async function store(
 
 @Injectable()
 export class EventsService {
+  private readonly applyWithOthers = batchByTurn(
+    (submissions: Submission[], businessId) =>
+      this.apply(businessId, submissions),
+  );
+
   constructor(
     private readonly db: EntityManager,
     @Inject(CLOCK) private readonly clock: Clock,
   ) {}
 
-  /** Applies each event exactly once, in order, in one transaction. Returns a result for each. */
-  async apply(
-    device: DeviceCaller,
-    submitted: SubmittedEvent[],
+  /** A business's lone events that arrive together share a transaction. */
+  async applyOne(
+    {businessId, deviceId}: DeviceCaller,
+    body: SubmittedEvent,
+  ): Promise<EventResult> {
+    const submission = toSubmission(deviceId, body);
+    try {
+      return await this.applyWithOthers(submission, businessId);
+    } catch (error) {
+      if (isDatabaseOutage(error)) {
+        throw error;
+      }
+      // Another phone's event may be at fault, so this one gets a try of its own.
+      const [result] = await this.apply(businessId, [submission]);
+      return result!;
+    }
+  }
+
+  applyBatch(
+    {businessId, deviceId}: DeviceCaller,
+    bodies: SubmittedEvent[],
   ): Promise<EventResult[]> {
-    const parsed = submitted.map(body => ({
-      id: body.id,
-      event: stampEventSchema.safeParse(body).data,
-    }));
-    const valid = parsed.flatMap(({event}) => event ?? []);
+    return this.apply(
+      businessId,
+      bodies.map(body => toSubmission(deviceId, body)),
+    );
+  }
+
+  /** Applies each event exactly once, in order, in one transaction. Returns a result for each. */
+  private async apply(
+    businessId: string,
+    submissions: Submission[],
+  ): Promise<EventResult[]> {
+    const valid = submissions.flatMap(({event}) => event ?? []);
 
     for (let tries = 0; tries < MOST_TRIES; tries++) {
       try {
         return await this.db.transaction(async transaction => {
-          const records = await lockAndRead(
-            transaction,
-            device.businessId,
-            valid,
-          );
-          const ledger = new Ledger(device, this.clock.now(), records);
-          const results = parsed.map(({id, event}) =>
-            event ? ledger.enter(event) : ledger.refuse(id, 'invalid_event'),
+          const records = await lockAndRead(transaction, businessId, valid);
+          const ledger = new Ledger(businessId, this.clock.now(), records);
+          const results = submissions.map(({id, deviceId, event}) =>
+            event
+              ? ledger.enter(event, deviceId)
+              : ledger.refuse(id, 'invalid_event'),
           );
           await store(transaction, ledger);
           return results;
