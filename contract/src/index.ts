@@ -1,4 +1,5 @@
 export * from './apiClient';
+export * from './rules/backoff';
 export * from './rules/businessDay';
 export * from './rules/messageLimit';
 export * from './rules/pins';

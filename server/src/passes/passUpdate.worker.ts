@@ -1,14 +1,13 @@
+import {computeBackoffMs} from '@countermark/contract';
 import {Injectable} from '@nestjs/common';
 import {NO_WAIT, PASS_IS_DUE} from '../cards/card.entity';
-import {addMs, MINUTE_MS, SECOND_MS} from '../clock';
+import {addMs, SECOND_MS} from '../clock';
 import {NotifierWorker, type Finished} from './NotifierWorker';
 import type {PassNotifier, PassOutcome} from './PassNotifier';
 import {passText, type PassProgress} from './passText';
 
 const CALL_TIMEOUT_MS = 20 * SECOND_MS;
 const LEASE_MS = 30 * SECOND_MS;
-const FIRST_RETRY_MS = 2 * SECOND_MS;
-const LONGEST_RETRY_MS = 5 * MINUTE_MS;
 
 interface LeasedPass extends PassProgress {
   cardId: string;
@@ -65,17 +64,14 @@ export class PassUpdateWorker extends NotifierWorker<LeasedPass> {
     const now = this.clock.now();
     const ended = passes.map(pass => {
       const sent = pass.outcome === 'sent';
-      const retryMs = Math.min(
-        FIRST_RETRY_MS * 2 ** pass.passFailures,
-        LONGEST_RETRY_MS,
-      );
+      const retryDelayMs = computeBackoffMs(pass.passFailures + 1);
       return {
         cardId: pass.cardId,
         leasedUntil: pass.leasedUntil,
         // The version that was read: a stamp given during the call leaves the pass due.
         passVersion: sent ? pass.version : pass.passVersion,
         passFailures: sent ? 0 : pass.passFailures + 1,
-        passNotBefore: sent ? NO_WAIT : addMs(now, retryMs),
+        passNotBefore: sent ? NO_WAIT : addMs(now, retryDelayMs),
       };
     });
     await this.db.query(END_LEASES, [

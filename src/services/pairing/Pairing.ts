@@ -1,4 +1,5 @@
 import {
+  computeBackoffMs,
   hasErrorCode,
   type DeviceRefusal,
   type LoginRequest,
@@ -6,7 +7,6 @@ import {
 import {Mutex} from 'async-mutex';
 import {succeeds} from '../../utils/succeeds';
 import {isOutage} from '../api/ServerLink';
-import {backoffMs} from '../backoff';
 import {Timer} from '../clock';
 import {Counter, type Host} from '../Counter';
 import {Observable} from '../Observable';
@@ -82,7 +82,7 @@ export class Pairing extends Observable {
       }
       this.startFailures += 1;
       this.retryTimer.set(
-        backoffMs(this.startFailures),
+        computeBackoffMs(this.startFailures),
         () => void this.start(),
       );
     });

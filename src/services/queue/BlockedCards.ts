@@ -1,5 +1,8 @@
-import {serialKey, type StampEvent} from '@countermark/contract';
-import {backoffMs} from '../backoff';
+import {
+  computeBackoffMs,
+  serialKey,
+  type StampEvent,
+} from '@countermark/contract';
 import type {Clock} from '../clock';
 import type {WaitingEvents} from './WaitingEvents';
 
@@ -20,7 +23,7 @@ export class BlockedCards {
 
   block(event: StampEvent): void {
     const failures = (this.blockOf(event.cardSerial)?.failures ?? 0) + 1;
-    const retryAt = this.clock.steady() + backoffMs(failures);
+    const retryAt = this.clock.steady() + computeBackoffMs(failures);
     this.byCard.set(serialKey(event.cardSerial), {event, failures, retryAt});
   }
 

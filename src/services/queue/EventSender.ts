@@ -1,12 +1,12 @@
 import {
   MAX_BATCH_SIZE,
   NetworkError,
+  computeBackoffMs,
   hasErrorCode,
   type EventResult,
   type StampEvent,
 } from '@countermark/contract';
 import type {ServerLink} from '../api/ServerLink';
-import {backoffMs} from '../backoff';
 import {Timer, type Clock} from '../clock';
 import {Observable} from '../Observable';
 import {BlockedCards} from './BlockedCards';
@@ -67,8 +67,8 @@ export class EventSender extends Observable {
     } catch {
       this.failures += 1;
       // A request that began before the connection returned says nothing about the new connection.
-      const wait = backoffMs(this.wasWokenInFlight ? 1 : this.failures);
-      this.retryAt = this.clock.steady() + wait;
+      const failureCount = this.wasWokenInFlight ? 1 : this.failures;
+      this.retryAt = this.clock.steady() + computeBackoffMs(failureCount);
     }
     this.flushing = undefined;
     this.markSending([]);
