@@ -78,7 +78,7 @@ export async function ensureDatabase(
   return databaseUrl(name);
 }
 
-export interface ScratchDatabase {
+interface ScratchDatabase {
   name: string;
   url: string;
   drop(): Promise<void>;

@@ -9,7 +9,7 @@ import {chromiumOptions} from './support/chromium';
 import {startStack} from './support/stack';
 
 const site = await buildSite();
-const stack = await startStack(site.folder);
+const stack = await startStack(site.outputDirectory);
 const browser = await chromium.launch(chromiumOptions());
 try {
   const cafe = await stack.openSampleCafe();

@@ -10,7 +10,7 @@ import {
 
 type Deactivatable<Subject> = Subject & {deactivatedAt: Date | null};
 export type Employee = Deactivatable<StaffMember>;
-export type Offer = Deactivatable<Omit<Program, 'active'>>;
+type ProgramRecord = Deactivatable<Omit<Program, 'active'>>;
 
 /** One business's records. It starts with an owner and a ten-stamp program. */
 export class MemoryBusiness {
@@ -18,9 +18,9 @@ export class MemoryBusiness {
   readonly login = {email: 'owner@example.com', password: 'kept in memory'};
   readonly staff: Employee[] = [];
   readonly branches: Branch[] = [];
-  readonly programs: Offer[] = [];
+  readonly programs: ProgramRecord[] = [];
   readonly owner: Employee;
-  readonly program: Offer;
+  readonly program: ProgramRecord;
 
   private readonly cards = new Map<string, Card>();
 
@@ -50,7 +50,7 @@ export class MemoryBusiness {
     return branch;
   }
 
-  addProgram(stampsRequired: number): Offer {
+  addProgram(stampsRequired: number): ProgramRecord {
     const program = {
       id: this.newId(),
       name: `Card of ${stampsRequired}`,

@@ -41,7 +41,7 @@ function actionsByVisit(customer: Customer): Action[][] {
   return visits;
 }
 
-export interface History {
+interface History {
   joinedAt: Date;
   visits: (Action & {occurredAt: string})[][];
 }

@@ -9,7 +9,7 @@ import type {EventDraft} from '../../src/services/queue/EventIntent';
 import {describeCounts, onPaper, type Change} from './paperCard';
 
 /** The promise that a finding breaks. */
-export type Breach = 'lost' | 'doubled' | 'order' | 'screen' | 'stuck';
+type Violation = 'lost' | 'doubled' | 'order' | 'screen' | 'stuck';
 
 type SavedDraft = EventDraft & {staffId?: string};
 
@@ -31,7 +31,7 @@ function isAsSaved(logged: LoggedEvent, saved: SavedDraft): boolean {
 
 /** Keeps its own account of what people were told, and holds the server and the screens to it. */
 export class Tally {
-  readonly findings: {breach: Breach; detail: string}[] = [];
+  readonly findings: {violation: Violation; detail: string}[] = [];
   /** By event id, in the order they were made. */
   readonly attempts = new Map<string, Attempt>();
   /** Ids whose record the simulation has made unreadable. */
@@ -47,8 +47,8 @@ export class Tally {
     this.openingCounts = new Map(cards.map(card => [card, {...card}]));
   }
 
-  report(breach: Breach, detail: string): void {
-    this.findings.push({breach, detail});
+  report(violation: Violation, detail: string): void {
+    this.findings.push({violation, detail});
   }
 
   /** A screen must show a state the card had before any waiting event reached it, plus each of those once. */

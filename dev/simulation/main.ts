@@ -24,7 +24,9 @@ for (const {seed, findings} of failures) {
   console.error(
     `Seed ${seed} failed. Replay: npm run simulate -- --seeds 1 --first-seed ${seed}`,
   );
-  const lines = findings.map(({breach, detail}) => `  ${breach}: ${detail}`);
+  const lines = findings.map(
+    ({violation, detail}) => `  ${violation}: ${detail}`,
+  );
   new Set(lines).forEach(line => console.error(line));
 }
 console.log(

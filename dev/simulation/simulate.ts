@@ -17,7 +17,7 @@ export interface Sabotage {
   alterHost?: PhoneParts['alterHost'];
 }
 
-export interface SimulationReport {
+interface SimulationReport {
   totals: Totals;
   failures: {seed: number; findings: Tally['findings']}[];
 }

@@ -59,10 +59,10 @@ test.each([
   ['a write that is not waited for', 'lost', unawaitedWrites],
   ['a batch sent backwards', 'order', reversedBatches],
   ['a card stored apart from its event', 'screen', piecemealWrites],
-])('%s is caught as "%s"', async (_, breach, sabotage) => {
+])('%s is caught as "%s"', async (_, violation, sabotage) => {
   const {failures} = await simulate(1, 10, sabotage);
 
   expect(failures.flatMap(({findings}) => findings)).toContainEqual(
-    expect.objectContaining({breach}),
+    expect.objectContaining({violation}),
   );
 });

@@ -13,7 +13,7 @@ import type {Stack} from './stack';
 
 const TWO_DAYS_MS = 48 * 3_600_000;
 
-export interface CardWanted {
+interface CardSpec {
   name?: string;
   stamps?: number;
   rewards?: number;
@@ -53,15 +53,15 @@ export class TestBusiness extends Dashboard {
     });
   }
 
-  async addCard(wanted: CardWanted = {}): Promise<Card> {
-    const [card] = await this.addCards([wanted]);
+  async addCard(spec: CardSpec = {}): Promise<Card> {
+    const [card] = await this.addCards([spec]);
     return card!;
   }
 
   /** Their stamps are dated two days back, so they do not count toward Today. */
-  async addCards(wanted: CardWanted[]): Promise<Card[]> {
+  async addCards(specs: CardSpec[]): Promise<Card[]> {
     const cards = await this.issueCards(
-      wanted.map(({name = 'Maya', hasPass = true, program, serial}) => ({
+      specs.map(({name = 'Maya', hasPass = true, program, serial}) => ({
         serial,
         programId: (program ?? this.program).id,
         customerFirstName: name,
@@ -75,7 +75,7 @@ export class TestBusiness extends Dashboard {
       occurredAt: new Date(now.getTime() - TWO_DAYS_MS).toISOString(),
     };
     const results = await this.backOffice.record(
-      wanted.flatMap(({stamps = 0, rewards = 0, program = this.program}, at) =>
+      specs.flatMap(({stamps = 0, rewards = 0, program = this.program}, at) =>
         [...Array(rewards).fill(program.stampsRequired), stamps]
           .filter(delta => delta > 0)
           .map(delta => ({...stamp, delta, cardSerial: cards[at]!.serial})),

@@ -4,17 +4,20 @@ import {join} from 'node:path';
 import {build} from 'vite';
 import {VITE_CONFIG_FILE} from '../../dev/backend/siteConfig';
 
-export interface BuiltSite {
-  folder: string;
+interface BuiltSite {
+  outputDirectory: string;
   remove(): Promise<void>;
 }
 
-/** Vite's production build of the dev page and the phone page, in a folder of its own. */
+/** Vite's production build of the dev page and the phone page, in a temporary directory. */
 export async function buildSite(): Promise<BuiltSite> {
-  const folder = await mkdtemp(join(tmpdir(), 'countermark-site-'));
+  const outputDirectory = await mkdtemp(join(tmpdir(), 'countermark-site-'));
   await build({
     configFile: VITE_CONFIG_FILE,
-    build: {outDir: folder, emptyOutDir: true},
+    build: {outDir: outputDirectory, emptyOutDir: true},
   });
-  return {folder, remove: () => rm(folder, {recursive: true})};
+  return {
+    outputDirectory,
+    remove: () => rm(outputDirectory, {recursive: true}),
+  };
 }

@@ -15,7 +15,7 @@ export {expect};
 export const test = base.extend<TestFixtures, {workerStack: Stack}>({
   workerStack: [
     async ({}, provide) => {
-      const stack = await startStack(process.env.E2E_SITE_FOLDER!);
+      const stack = await startStack(process.env.E2E_SITE_DIRECTORY!);
       await provide(stack);
       await stack.stop();
     },

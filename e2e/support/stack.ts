@@ -5,8 +5,8 @@ import {API_PATH} from '../../dev/browser/shared/paths';
 import type {StackFunctions} from './stackFunctions';
 
 /** The real server on a scratch database, behind the built site, on free loopback ports. */
-export async function startStack(siteFolder: string) {
-  const child = fork('e2e/support/stackProcess.ts', [siteFolder], {
+export async function startStack(siteDirectory: string) {
+  const child = fork('e2e/support/stackProcess.ts', [siteDirectory], {
     cwd: new URL('../..', import.meta.url),
     execArgv: ['--import', './scripts/runTypeScript.js'],
   });

@@ -9,11 +9,11 @@ import type {RecordStore} from './storage/RecordStore';
 
 const FIGURES_KEY = 'today';
 const figuresSchema = todayStatsSchema.extend({fetchedAt: z.number()});
-export type DatedFigures = z.infer<typeof figuresSchema>;
+type CachedStats = z.infer<typeof figuresSchema>;
 
 /** The day's totals, with the last ones kept for when the phone is offline. */
 export class TodayFigures extends Observable {
-  latest?: DatedFigures;
+  latest?: CachedStats;
 
   constructor(
     private readonly link: ServerLink,

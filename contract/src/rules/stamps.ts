@@ -2,11 +2,11 @@ import type {CardCounts} from '../wire/cards';
 import type {RejectCode, StampEvent} from '../wire/events';
 import {serialKey} from './serials';
 
-export type Verdict =
+type EventOutcome =
   | {applied: true; counts: CardCounts}
   | {applied: false; rejectCode: RejectCode};
 
-function reject(rejectCode: RejectCode): Verdict {
+function reject(rejectCode: RejectCode): EventOutcome {
   return {applied: false, rejectCode};
 }
 
@@ -15,7 +15,7 @@ export function applyToCounts(
   {stampCount, pendingRewards, rewardsRedeemed}: CardCounts,
   {type, delta}: Pick<StampEvent, 'type' | 'delta'>,
   stampsRequired: number,
-): Verdict {
+): EventOutcome {
   const stamps = stampCount + delta;
   const redeemed = type === 'reward_given' ? 1 : 0;
   if (stamps < 0) {
@@ -40,7 +40,7 @@ interface Deactivatable {
 }
 
 /** The business's records that an event names; each is missing when the business has no such record. */
-export interface EventSubjects {
+interface EventContext {
   card?: {
     counts: CardCounts;
     program: Deactivatable & {stampsRequired: number};
@@ -56,8 +56,8 @@ function wasInactive({deactivatedAt}: Deactivatable, at: string): boolean {
 /** A server's whole decision on an event that it has not seen before. */
 export function judgeEvent(
   event: StampEvent,
-  {card, staff, branchExists}: EventSubjects,
-): Verdict {
+  {card, staff, branchExists}: EventContext,
+): EventOutcome {
   if (!card) {
     return reject('unknown_card');
   }

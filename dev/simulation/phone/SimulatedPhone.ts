@@ -14,7 +14,7 @@ export interface PhoneParts {
   alterHost?(host: Host): Host;
 }
 
-export interface RunningApp {
+interface RunningApp {
   process: AppProcess;
   pairing: Pairing;
 }

@@ -11,11 +11,11 @@ import {buildCardView, type CardView} from './cardView';
 const UNCACHED_WAIT_MS = 1500;
 
 /** How asking the server about the open card went. */
-export type CardCheck = 'checking' | 'fresh' | 'unconfirmed' | 'foreign';
+type LookupStatus = 'checking' | 'fresh' | 'unconfirmed' | 'foreign';
 
 /** Turns a scanned or typed code into a card without making the customer wait for the network. */
 export class CardLookup extends Observable {
-  private latest?: {card: string; check: CardCheck};
+  private latest?: {card: string; check: LookupStatus};
 
   constructor(
     private readonly cache: CardCache,
@@ -54,7 +54,7 @@ export class CardLookup extends Observable {
     );
   }
 
-  checkOf(serial: string): CardCheck {
+  checkOf(serial: string): LookupStatus {
     return this.latest?.card === serialKey(serial)
       ? this.latest.check
       : 'unconfirmed';
@@ -72,7 +72,7 @@ export class CardLookup extends Observable {
     this.changed();
   }
 
-  private async askServer(serial: string): Promise<CardCheck> {
+  private async askServer(serial: string): Promise<LookupStatus> {
     try {
       await this.queue.load();
       const isFresh = await this.cache.refresh(serial, () =>

@@ -29,7 +29,7 @@ export type SetupReason =
   | PairingEnding
   | {cause: 'first_launch' | 'device_unknown' | 'secret_missing'};
 
-export type PairingState =
+type PairingState =
   | {phase: 'starting' | 'start_failed'}
   | {phase: 'setup'; reason: SetupReason}
   | {phase: 'paired'; counter: Counter};

@@ -14,7 +14,7 @@ interface QueueParts {
   sender: EventSender;
 }
 
-export interface QueueReport<Measure> {
+interface QueueReport<Measure> {
   waiting: Measure;
   needsAttention: Measure;
 }
