@@ -85,6 +85,21 @@ test('a stamp whose reply was lost counts once, and shows as applied after the r
   expect(await business.events()).toMatchObject([{state: 'applied'}]);
 });
 
+test('the banner shows while a request is in flight and has not timed out', async ({
+  app,
+  business,
+}) => {
+  await app.pair(business);
+  await app.signIn(business.staff);
+  await app.scan(await business.addCard());
+  await app.page.route('**/api/events', () => {});
+
+  await app.give();
+  await app.tap('Switch staff');
+
+  await expect(app.banner).toHaveText('Offline · 1 stamp waiting');
+});
+
 test('scanning and giving need no answer from a server that hangs', async ({
   till,
   business,

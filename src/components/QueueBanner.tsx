@@ -37,7 +37,6 @@ export function QueueBanner({
   const counter = useCounter();
   const queue = useObserved(counter.queue);
   const sender = useObserved(counter.sender);
-  const {isOnline} = useObserved(counter.link);
   const hasWaited = useHasWaited(graceMs);
   const {waiting, needsAttention} = countQueue({queue, sender});
 
@@ -59,12 +58,11 @@ export function QueueBanner({
         } attention`
       : undefined;
   if (waiting > 0 && hasWaited) {
-    const status = isOnline ? 'Sending' : 'Offline';
     return (
       <Notice
         tone="warning"
-        icon={isOnline ? 'cloud-upload-outline' : 'cloud-off-outline'}
-        title={`${status} · ${countOf(waiting, 'stamp')} waiting`}
+        icon="cloud-off-outline"
+        title={`Offline · ${countOf(waiting, 'stamp')} waiting`}
         text={attention}
         onPress={onPress}
       />
