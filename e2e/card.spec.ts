@@ -72,6 +72,37 @@ test('a correction needs a reason, and takes five stamps at most', async ({
   expect(await business.events()).toEqual([]);
 });
 
+test.describe('back navigation with an unsaved correction reason', () => {
+  const REASON_LABEL = 'Reason, logged with your name';
+
+  test.beforeEach(async ({app, business}) => {
+    await app.pair(business);
+    await app.signIn(business.staff);
+    await app.scan(await business.addCard({stamps: 4}));
+    await app.tap('Take back');
+    await app.field(REASON_LABEL).fill('double tap');
+    await app.goBack();
+  });
+
+  test('keeps the reason when cancelled', async ({app}) => {
+    await app.tap('Cancel');
+
+    await expect(app.field(REASON_LABEL)).toHaveValue('double tap');
+  });
+
+  test('returns to the unchanged card when confirmed', async ({app}) => {
+    await app.tap('Discard');
+
+    await expect(app.ring).toContainText('4/10');
+  });
+
+  test('does not block the idle timeout', async ({app}) => {
+    await app.page.clock.fastForward('10:01');
+
+    await expect(app.staffPicker).toBeVisible();
+  });
+});
+
 test('an earned reward cannot be taken back', async ({till, business}) => {
   await till.scan(await business.addCard({rewards: 1}));
   await expect(till.button('Take back')).toBeDisabled();

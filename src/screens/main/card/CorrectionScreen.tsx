@@ -19,6 +19,7 @@ import {useObserved} from '../../../hooks/useObserved';
 import type {StackProps} from '../../../navigation/routes';
 import {countOf} from '../../../utils/wording';
 import {CardHeading} from './CardHeading';
+import {DiscardCorrectionPrompt} from './DiscardCorrectionPrompt';
 import {describeSaveFailure} from './saveWording';
 import {useSaveEvent} from './useSaveEvent';
 
@@ -31,7 +32,7 @@ export function CorrectionScreen({
   const view = useObserved(useCounter().cards).view(serial);
   const [chosen, setChosen] = useState(1);
   const amount = Math.min(chosen, view.maxCorrection);
-  const {control, handleSubmit} = useForm({
+  const {control, handleSubmit, formState} = useForm({
     resolver,
     defaultValues: {reason: ''},
   });
@@ -83,6 +84,7 @@ export function CorrectionScreen({
           proseLimit={REASON_MAX_LENGTH}
         />
       </Panel>
+      <DiscardCorrectionPrompt hasUnsavedInput={formState.isDirty} />
     </ScrollScreen>
   );
 }
