@@ -1,7 +1,7 @@
 // What a browser cannot show: the phone's own components, and failures of its keychain, storage and camera.
 import 'react-native-gesture-handler/jestSetup';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {AppState, View} from 'react-native';
+import {AppState, BackHandler, View} from 'react-native';
 import App from '../../App';
 import {AppProcess} from '../../dev/simulation/phone/AppProcess';
 import {connectHttpApi} from '../../src/services/api/httpClient';
@@ -176,4 +176,21 @@ test('Messages says up front when the server has no pass notifier', async () => 
 
   expect(screen.getByText('Messages are not set up')).toBeOnTheScreen();
   expect(screen.queryByText('New message')).toBeNull();
+});
+
+test('the hardware back button asks for confirmation when the correction reason is unsaved', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await launch();
+  await signIn();
+  await scan('ADA');
+  await tap('Take back');
+  fireEvent.changeText(
+    screen.getByLabelText('Reason, logged with your name'),
+    'double tap',
+  );
+  const [, handleBackPress] = addBackListener.mock.lastCall;
+
+  await act(async () => handleBackPress());
+
+  expect(screen.getByText('Discard this correction?')).toBeOnTheScreen();
 });
