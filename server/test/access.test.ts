@@ -2,8 +2,9 @@ import {randomUUID} from 'node:crypto';
 import {beforeAll, expect, test} from 'vitest';
 import {createClient} from './support/client';
 import {createRecordingNotifier} from './support/recordingNotifier';
-import {call, callerFor, everyRoute, storedRows} from './support/routes';
+import {call, callerFor, everyRoute} from './support/routes';
 import {openShop, pairPhone} from './support/shop';
+import {snapshotDatabase} from './support/snapshotDatabase';
 import {serverForSuite} from './support/testServer';
 
 const ROLE_RULES = ['staff', 'manager', 'owner'];
@@ -36,7 +37,7 @@ beforeAll(async () => {
 });
 
 async function expectRefused(client, rules, status, code) {
-  const before = await storedRows(server);
+  const before = await snapshotDatabase(server);
   const walked = routes.filter(route => rules.includes(route.access));
   expect(walked).not.toEqual([]);
   for (const route of walked) {
@@ -45,7 +46,7 @@ async function expectRefused(client, rules, status, code) {
       body: {code, message: expect.any(String)},
     });
   }
-  expect(await storedRows(server)).toEqual(before);
+  expect(await snapshotDatabase(server)).toEqual(before);
 }
 
 test('every route declares the access rule that this walk expects', async () => {
@@ -168,7 +169,7 @@ test('a route that needs only the phone ignores who is signed in', async () => {
 });
 
 test("another business's ids change nothing, and get the answer that made-up ids get", async () => {
-  const before = await storedRows(server, shop.businessId);
+  const before = await snapshotDatabase(server, shop.businessId);
   const ids = [
     shop.program.id,
     shop.staff.id,
@@ -208,7 +209,7 @@ test("another business's ids change nothing, and get the answer that made-up ids
     }
   }
 
-  expect(await storedRows(server, shop.businessId)).toEqual(before);
+  expect(await snapshotDatabase(server, shop.businessId)).toEqual(before);
   expect(
     await rival.phone.as(rival.staff.id).get('/stats/today'),
   ).toMatchObject({stamps: 0, newCards: 0});

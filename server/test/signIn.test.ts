@@ -2,8 +2,8 @@ import {randomUUID} from 'node:crypto';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {HOUR_MS, MINUTE_MS} from '../src/clock';
 import {createClient, refusal} from './support/client';
-import {storedRows} from './support/routes';
 import {openShop} from './support/shop';
+import {snapshotDatabase} from './support/snapshotDatabase';
 import {createClock, serverForSuite, startServer} from './support/testServer';
 
 const NEW_PASSWORD = 'crème brûlée for two';
@@ -205,7 +205,7 @@ describe('a reset code', () => {
     const code = await mailedCode();
     const token = shop.owner.headers.authorization.split(' ')[1];
 
-    const stored = (await storedRows(server)).join();
+    const stored = (await snapshotDatabase(server)).join();
 
     expect(stored).toContain('$argon2id$');
     for (const secret of [

@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {DataSource} from 'typeorm';
 
 /**
  * Every route, who may call it, and a valid request made of one shop's records.
@@ -102,18 +101,4 @@ export function callerFor(shop, access: string, stranger) {
     manager: shop.phone.as(shop.manager.id),
     owner: shop.phone.as(shop.owner.staffId),
   }[access];
-}
-
-/** Every stored row, or every row of one business, to compare before and after. */
-export async function storedRows({app}, businessId?: string) {
-  const dataSource = app.get(DataSource);
-  const rows = [];
-  for (const {tableName} of dataSource.entityMetadatas) {
-    rows.push(
-      ...(await dataSource.query(
-        `SELECT t::text FROM ${tableName} t ORDER BY 1`,
-      )),
-    );
-  }
-  return rows.map(({t}) => t).filter(row => row.includes(businessId ?? ''));
 }
