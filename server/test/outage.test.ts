@@ -1,11 +1,12 @@
 import {DataSource} from 'typeorm';
-import {afterAll, beforeAll, expect, test} from 'vitest';
+import {afterAll, beforeAll, expect, onTestFinished, test} from 'vitest';
 import {createScratchDatabase} from '../../dev/database';
 import {dataSourceOptions} from '../src/database/dataSourceOptions';
-import {refusal} from './support/client';
+import {createClient, refusal} from './support/client';
 import {startDatabaseProxy} from './support/databaseProxy';
 import {createRecordingNotifier} from './support/recordingNotifier';
 import {call, callerFor, everyRoute} from './support/routes';
+import {startServerProcess} from './support/serverProcess';
 import {openShop} from './support/shop';
 import {startServer} from './support/testServer';
 
@@ -97,3 +98,24 @@ test.each([
     }
   },
 );
+
+test('the process survives a connection that is terminated right after its handshake', async () => {
+  const faultProxy = await startDatabaseProxy(database.url);
+  onTestFinished(() => faultProxy.goDown());
+  const serverProcess = await startServerProcess({
+    DATABASE_URL: faultProxy.url,
+  });
+  onTestFinished(() => serverProcess.stop());
+  const client = createClient(serverProcess.url);
+  // A failed request empties the pool, so the next request opens a new connection.
+  await faultProxy.goDown();
+  await client.send('GET', '/health');
+  await faultProxy.comeBack();
+
+  faultProxy.terminateNextConnection();
+  const failedResponse = await client.send('GET', '/health');
+  const nextResponse = await client.send('GET', '/health');
+
+  expect(failedResponse.status).toBe(503);
+  expect(nextResponse.status).toBe(200);
+});

@@ -1,4 +1,5 @@
 import {Socket} from 'node:net';
+import type {ClientBase} from 'pg';
 import type {DataSourceOptions} from 'typeorm';
 import {AttemptCounterEntity} from '../auth/attemptCounter.entity';
 import {OwnerAccountEntity} from '../auth/ownerAccount.entity';
@@ -57,6 +58,14 @@ function createWatchedSocket(): Socket {
   );
 }
 
+/**
+ * On checkout, pg-pool removes its `error` listener a microtask before TypeORM adds one, and an `error` event with no
+ * listener crashes the process. The failure is still reported, because the client rejects every later query.
+ */
+function addFallbackErrorListener(client: ClientBase): void {
+  client.on('error', () => {});
+}
+
 /** For serving requests. Migrations go without these time limits. */
 export function poolOptions(config: Config): PostgresOptions {
   return {
@@ -64,6 +73,7 @@ export function poolOptions(config: Config): PostgresOptions {
     poolSize: config.databasePoolSize,
     extra: {
       stream: createWatchedSocket,
+      onConnect: addFallbackErrorListener,
       // Our locking counts on seeing what the last holder committed, whatever the database's default.
       options: '-c default_transaction_isolation=read\\ committed',
       statement_timeout: TIME_LIMIT_MS,
