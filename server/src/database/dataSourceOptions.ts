@@ -20,6 +20,14 @@ import {PostgresNamingStrategy} from './PostgresNamingStrategy';
 
 type PostgresOptions = Extract<DataSourceOptions, {type: 'postgres'}>;
 
+/**
+ * On checkout, pg-pool removes its `error` listener a microtask before TypeORM adds one, and an `error` event with no
+ * listener crashes the process. The failure is still reported, because the client rejects every later query.
+ */
+function addFallbackErrorListener(client: ClientBase): void {
+  client.on('error', () => {});
+}
+
 export function dataSourceOptions(url: string): PostgresOptions {
   return {
     type: 'postgres',
@@ -45,6 +53,7 @@ export function dataSourceOptions(url: string): PostgresOptions {
       StampEventEntity,
     ],
     migrations: [InitialSchema1799280000000],
+    extra: {onConnect: addFallbackErrorListener},
   };
 }
 
@@ -58,22 +67,15 @@ function createWatchedSocket(): Socket {
   );
 }
 
-/**
- * On checkout, pg-pool removes its `error` listener a microtask before TypeORM adds one, and an `error` event with no
- * listener crashes the process. The failure is still reported, because the client rejects every later query.
- */
-function addFallbackErrorListener(client: ClientBase): void {
-  client.on('error', () => {});
-}
-
 /** For serving requests. Migrations go without these time limits. */
 export function poolOptions(config: Config): PostgresOptions {
+  const baseOptions = dataSourceOptions(config.databaseUrl);
   return {
-    ...dataSourceOptions(config.databaseUrl),
+    ...baseOptions,
     poolSize: config.databasePoolSize,
     extra: {
+      ...baseOptions.extra,
       stream: createWatchedSocket,
-      onConnect: addFallbackErrorListener,
       // Our locking counts on seeing what the last holder committed, whatever the database's default.
       options: '-c default_transaction_isolation=read\\ committed',
       statement_timeout: TIME_LIMIT_MS,
