@@ -89,7 +89,7 @@ for (const viewport of [
         await app.tap('Take back');
         await app.tap('Confirm');
         await inspect('15-correction', app.text('at least 3'));
-        await app.field('Reason, logged with your name').fill('double tap');
+        await app.reasonField.fill('double tap');
         await app.goBack();
         await inspect('15-correction-discard', app.page.getByRole('dialog'));
         await app.tap('Discard');

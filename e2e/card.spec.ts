@@ -66,40 +66,36 @@ test('a correction needs a reason, and takes five stamps at most', async ({
   await till.stepTo(5);
   await expect(till.button('One more')).toBeDisabled();
 
-  await till.field('Reason, logged with your name').fill('  no  ');
+  await till.reasonField.fill('  no  ');
   await till.tap('Confirm');
   await expect(till.text('Use at least 3 characters.')).toBeVisible();
   expect(await business.events()).toEqual([]);
 });
 
 test.describe('back navigation with an unsaved correction reason', () => {
-  const REASON_LABEL = 'Reason, logged with your name';
-
-  test.beforeEach(async ({app, business}) => {
-    await app.pair(business);
-    await app.signIn(business.staff);
-    await app.scan(await business.addCard({stamps: 4}));
-    await app.tap('Take back');
-    await app.field(REASON_LABEL).fill('double tap');
-    await app.goBack();
+  test.beforeEach(async ({till, business}) => {
+    await till.scan(await business.addCard({stamps: 4}));
+    await till.tap('Take back');
+    await till.reasonField.fill('double tap');
+    await till.goBack();
   });
 
-  test('keeps the reason when cancelled', async ({app}) => {
-    await app.tap('Cancel');
+  test('keeps the reason when cancelled', async ({till}) => {
+    await till.tap('Cancel');
 
-    await expect(app.field(REASON_LABEL)).toHaveValue('double tap');
+    await expect(till.reasonField).toHaveValue('double tap');
   });
 
-  test('returns to the unchanged card when confirmed', async ({app}) => {
-    await app.tap('Discard');
+  test('returns to the unchanged card when confirmed', async ({till}) => {
+    await till.tap('Discard');
 
-    await expect(app.ring).toContainText('4/10');
+    await expect(till.ring).toContainText('4/10');
   });
 
-  test('does not block the idle timeout', async ({app}) => {
-    await app.page.clock.fastForward('10:01');
+  test('does not block the idle timeout', async ({till}) => {
+    await till.page.clock.fastForward('10:01');
 
-    await expect(app.staffPicker).toBeVisible();
+    await expect(till.staffPicker).toBeVisible();
   });
 });
 

@@ -86,18 +86,16 @@ test('a stamp whose reply was lost counts once, and shows as applied after the r
 });
 
 test('the banner shows while a request is in flight and has not timed out', async ({
-  app,
+  till,
   business,
 }) => {
-  await app.pair(business);
-  await app.signIn(business.staff);
-  await app.scan(await business.addCard());
-  await app.page.route('**/api/events', () => {});
+  await till.scan(await business.addCard());
+  await till.page.route('**/api/events', () => {});
 
-  await app.give();
-  await app.tap('Switch staff');
+  await till.give();
+  await till.tap('Switch staff');
 
-  await expect(app.banner).toHaveText('Offline · 1 stamp waiting');
+  await expect(till.banner).toHaveText('Offline · 1 stamp waiting');
 });
 
 test('scanning and giving need no answer from a server that hangs', async ({

@@ -48,6 +48,10 @@ export class PhoneApp {
     return this.button('Enter serial');
   }
 
+  get reasonField() {
+    return this.field('Reason, logged with your name');
+  }
+
   get staffPicker() {
     return this.heading('Who is at the counter?');
   }
@@ -139,7 +143,7 @@ export class PhoneApp {
   async takeBack(amount: number, reason: string) {
     await this.tap('Take back');
     await this.stepTo(amount);
-    await this.field('Reason, logged with your name').fill(reason);
+    await this.reasonField.fill(reason);
     await this.tap('Confirm');
     await this.scanner.waitFor();
   }
