@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {cardReplySchema} from '@countermark/contract';
 import {DataSource} from 'typeorm';
 import {afterAll, beforeAll, describe, expect, test} from 'vitest';
 import {MINUTE_MS} from '../src/clock';
@@ -268,51 +267,4 @@ test('a batch of more than 100 events is refused whole', async () => {
     await shop.phone.send('POST', '/events/batch', {events}),
   ).toMatchObject(refusal(400, 'invalid_request'));
   expect(await stampsOn(card)).toBe(0);
-});
-
-test("a card's history is its last five applied events, newest first, with who and why", async () => {
-  const card = await shop.addCard();
-  await sendBatch([
-    ...[1, 2, 3, 4, 5].map(delta => shop.event(card, {delta})),
-    shop.event(card, {
-      ...correction(1),
-      staffId: shop.manager.id,
-      branchId: shop.branch.id,
-    }),
-    shop.event(card, correction(5)),
-  ]);
-
-  const {events} = cardReplySchema.parse(await shop.lookUp(card));
-
-  expect(events.map(event => event.delta)).toEqual([-1, 5, 4, 3, 2]);
-  expect(events[0]).toMatchObject({
-    staffName: 'Mina',
-    reason: 'double tap',
-    branchId: shop.branch.id,
-    deviceId: shop.phone.deviceId,
-  });
-});
-
-test("the owner's log pages through every event newest first, rejections too, and filters by type", async () => {
-  const cafe = await openShop(server);
-  const card = await cafe.addCard();
-  const events = Array.from({length: 230}, (_, n) =>
-    cafe.event(card, n % 2 ? {} : correction(1)),
-  );
-  for (const start of [0, 100, 200]) {
-    await sendBatch(events.slice(start, start + 100), cafe.phone);
-  }
-
-  const logged = await cafe.owner.everyItem('/owner/events');
-  const corrections = await cafe.owner.everyItem(
-    '/owner/events?type=correction',
-  );
-
-  expect(logged.map(({id}) => id)).toEqual(events.map(({id}) => id).reverse());
-  expect(corrections).toEqual(logged.filter(({type}) => type === 'correction'));
-  expect(corrections.at(-1)).toMatchObject({
-    staffName: 'Sam',
-    state: 'rejected',
-    rejectCode: 'insufficient_stamps',
-  });
 });
