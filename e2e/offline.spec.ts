@@ -98,17 +98,19 @@ test('the banner shows while a request is in flight and has not timed out', asyn
   await expect(till.banner).toHaveText('Offline · 1 stamp waiting');
 });
 
-test('scanning and giving need no answer from a server that hangs', async ({
+test('a cached card is scanned and stamped while every request hangs', async ({
   till,
   business,
 }) => {
   const card = await business.addCard({stamps: 2});
-  await till.scan(card);
+  // Manual entry starts no repeat window, which could not expire on a paused clock.
+  await till.typeSerial(card);
   await expect(till.text('Up to date')).toBeVisible();
   await till.goBack();
+  await expect(till.scanner).toBeVisible();
 
   await till.page.route('**/api/**', () => {});
-  // With time stopped, nothing that follows can be waiting for a timeout.
+  // With the clock paused, no later step can depend on a request timeout.
   await till.page.clock.pauseAt(
     await till.page.evaluate(() => Date.now() + 30_000),
   );
