@@ -123,22 +123,23 @@ test.describe('at the scanner', () => {
   });
 });
 
-test('Slow holds a reply back', async ({devPage, page}) => {
+test('the Slow switch delays a response', async ({devPage, page}) => {
+  const loginError = devPage.app.text('Wrong e-mail or password');
   await devPage.switch('Slow').check();
   await devPage.app.field("Owner's e-mail").fill(await devPage.copy('E-mail'));
   await devPage.app.field('Password').fill('not the password');
   await page.clock.pauseAt(Date.now() + 60_000);
-  await Promise.all([
+  const [loginResponse] = await Promise.all([
     page.waitForResponse('**/auth/login'),
     devPage.app.tap('Pair this phone'),
   ]);
+  await loginResponse.finished();
 
-  let fakeSeconds = 0;
-  while (await devPage.app.text('Wrong e-mail or password').isHidden()) {
-    await page.clock.runFor(1000);
-    fakeSeconds += 1;
-  }
-  expect(fakeSeconds).toBeGreaterThanOrEqual(SLOW_REPLY_SECONDS);
+  await page.clock.runFor(SLOW_REPLY_SECONDS * 1000 - 1);
+  await expect(loginError).toBeHidden();
+
+  await page.clock.resume();
+  await expect(loginError).toBeVisible();
 });
 
 test('without a webcam, switching it off brings the stand-in camera back', async ({
