@@ -111,9 +111,7 @@ test('a cached card is scanned and stamped while every request hangs', async ({
 
   await till.page.route('**/api/**', () => {});
   // With the clock paused, no later step can depend on a request timeout.
-  await till.page.clock.pauseAt(
-    await till.page.evaluate(() => Date.now() + 30_000),
-  );
+  await till.pauseClock();
   await till.scan(card);
   await expect(till.text(/^Last checked/)).toBeVisible();
   await till.give();

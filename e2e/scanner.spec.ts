@@ -71,7 +71,7 @@ test('a card still in view after Give does not open again for 3 s', async ({
   const card = await business.addCard();
   const {clock} = till.page;
   await till.scan(card);
-  await clock.pauseAt(await till.page.evaluate(() => Date.now() + 30_000));
+  await till.pauseClock();
   await till.give();
 
   await clock.runFor(2900);

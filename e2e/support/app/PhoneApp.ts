@@ -88,6 +88,8 @@ export class PhoneApp {
   async pair({login}: {login: LoginRequest}, branch?: string) {
     await openPhone(this.page);
     await this.submitSetup(login);
+    // A clock jump starts no new sync while the initial one is in flight.
+    await this.text(/^Last sync/).waitFor();
     if (branch) {
       await this.chooseBranch(branch);
     }
@@ -160,6 +162,12 @@ export class PhoneApp {
   async compose(text: string) {
     await this.tap(/^Write to/);
     await this.field('Message').fill(text);
+  }
+
+  async pauseClock() {
+    const now = await this.page.evaluate(() => Date.now());
+    // `pauseAt` rejects a time in the past, so the offset must exceed the call's latency.
+    await this.page.clock.pauseAt(now + 30_000);
   }
 
   setOffline(isOffline: boolean) {
