@@ -1,6 +1,6 @@
 import type {Locator} from '@playwright/test';
 import {expect, test} from './support/app/fixtures';
-import {inspectScreen} from './support/app/inspectScreen';
+import {inspectLayout, inspectScreen} from './support/app/inspectScreen';
 import {openPhone, setSwitch} from './support/phone';
 
 const LONG_CUSTOMER = 'Hubertblainewolfeschlegelsteinhausenberg';
@@ -96,7 +96,9 @@ for (const viewport of [
 
         await app.setOffline(true);
         await app.give(2);
-        await app.page.clock.fastForward(2000);
+        // Axe reports false contrast failures on a toast that animates or closes during the scan.
+        await expect(app.banner).toBeVisible();
+        await expect(app.alert).toBeHidden();
         await inspect('16-stamped', app.banner);
         await app.typeSerial({serial: ' '});
         await inspect('17-manual-entry', app.text('Enter the serial first'));
@@ -114,6 +116,23 @@ for (const viewport of [
         await app.goBack();
         await setSwitch(app.page, 'webcam', true);
         await inspect('22-no-camera', app.heading(/camera/i));
+      });
+
+      test('the stamp toast fits', async ({app, business}) => {
+        const {person, card} = await addExtremes(business);
+        await app.pair(business);
+        await app.signIn(person);
+        await app.scan(card);
+        await expect(app.text('Up to date')).toBeVisible();
+        await app.pauseClock();
+
+        await app.give(2);
+        await expect(app.alert).toBeAttached();
+        // After the entry animation, and before the toast's 3 s timeout.
+        await app.page.clock.runFor(1500);
+
+        await expect(app.alert).toBeInViewport({ratio: 1});
+        await inspectLayout(app.page, '16-toast');
       });
 
       test('the other tabs fit and are accessible', async ({app, business}) => {
