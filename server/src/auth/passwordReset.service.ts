@@ -15,7 +15,7 @@ import {randomDigits} from '../secrets';
 import {AccountsService} from './accounts.service';
 import {AttemptLimiter} from './attemptLimiter';
 import {OwnerAccountEntity} from './ownerAccount.entity';
-import {hashPassword, passwordMatches} from './passwords';
+import {hashPassword, verifyPassword} from './passwords';
 import {resetMail} from './resetMail';
 
 const TRIES_PER_CODE = 5;
@@ -71,7 +71,7 @@ export class PasswordResetService implements OnApplicationShutdown {
   ): Promise<ResetReply> {
     await this.limiter.spend('triesByAddress', address);
     const resetCodeHash = await this.spendTry(email);
-    if (!(await passwordMatches(code, resetCodeHash))) {
+    if (!(await verifyPassword(code, resetCodeHash))) {
       throw wrongCode();
     }
     await this.db.transaction(async transaction => {

@@ -1,21 +1,21 @@
-import argon2 from 'argon2';
+import {hash, verify} from '@node-rs/argon2';
 
-// OWASP's argon2id setting. The library's default takes 64 MiB for each sign-in under way.
-const COST = {memoryCost: 19 * 1024, timeCost: 2, parallelism: 1};
+// OWASP's parameters for argon2id, which is the library's default algorithm.
+const HASH_OPTIONS = {memoryCost: 19 * 1024, timeCost: 2, parallelism: 1};
 
 export function hashPassword(password: string): Promise<string> {
   // Keyboards differ in how they compose an accented letter.
-  return argon2.hash(password.normalize(), {type: argon2.argon2id, ...COST});
+  return hash(password.normalize(), HASH_OPTIONS);
 }
 
 /** Takes as long without a hash as with one, so that timing does not show which accounts exist. */
-export async function passwordMatches(
+export async function verifyPassword(
   password: string,
-  hash: string | undefined,
+  passwordHash: string | undefined,
 ): Promise<boolean> {
-  if (!hash) {
+  if (!passwordHash) {
     await hashPassword(password);
     return false;
   }
-  return argon2.verify(hash, password.normalize());
+  return verify(passwordHash, password.normalize());
 }

@@ -12,7 +12,7 @@ import {requireRole} from '../staff/requireRole';
 import {AttemptLimiter} from './attemptLimiter';
 import {OwnerAccountEntity} from './ownerAccount.entity';
 import {OwnerTokenEntity} from './ownerToken.entity';
-import {passwordMatches} from './passwords';
+import {verifyPassword} from './passwords';
 
 const TOKEN_LIFE_MS = 12 * HOUR_MS;
 
@@ -38,7 +38,7 @@ export class SignInService {
       where: {email},
       relations: {staff: true},
     });
-    if (!(await passwordMatches(password, account?.passwordHash)) || !account) {
+    if (!(await verifyPassword(password, account?.passwordHash)) || !account) {
       throw wrongCredentials();
     }
     await this.limiter.refund('triesByAddress', address);
