@@ -1,6 +1,7 @@
 import type {Locator} from '@playwright/test';
 import {expect, test} from './support/app/fixtures';
 import {inspectLayout, inspectScreen} from './support/app/inspectScreen';
+import {pauseClock} from './support/pauseClock';
 import {openPhone, setSwitch} from './support/phone';
 
 const LONG_CUSTOMER = 'Hubertblainewolfeschlegelsteinhausenberg';
@@ -124,7 +125,7 @@ for (const viewport of [
         await app.signIn(person);
         await app.scan(card);
         await expect(app.text('Up to date')).toBeVisible();
-        await app.pauseClock();
+        await pauseClock(app.page);
 
         await app.give(2);
         await expect(app.alert).toBeAttached();

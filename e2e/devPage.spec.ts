@@ -4,6 +4,7 @@ import {CAFE} from '../dev/sample/cafe';
 import {CUSTOMERS} from '../dev/sample/customers';
 import {DevPage} from './support/DevPage';
 import {expect, test as base} from './support/fixtures';
+import {pauseClock} from './support/pauseClock';
 
 const test = base.extend<{devPage: DevPage}>({
   devPage: async ({page, stack}, provide) => {
@@ -128,7 +129,7 @@ test('the Slow switch delays a response', async ({devPage, page}) => {
   await devPage.switch('Slow').check();
   await devPage.app.field("Owner's e-mail").fill(await devPage.copy('E-mail'));
   await devPage.app.field('Password').fill('not the password');
-  await page.clock.pauseAt(Date.now() + 60_000);
+  await pauseClock(page);
   const [loginResponse] = await Promise.all([
     page.waitForResponse('**/auth/login'),
     devPage.app.tap('Pair this phone'),

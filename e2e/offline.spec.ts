@@ -1,4 +1,5 @@
 import {expect, test} from './support/app/fixtures';
+import {pauseClock} from './support/pauseClock';
 
 const stampCounts = async (business, cards) =>
   (await Promise.all(cards.map(card => business.readCard(card)))).map(
@@ -111,7 +112,7 @@ test('a cached card is scanned and stamped while every request hangs', async ({
 
   await till.page.route('**/api/**', () => {});
   // With the clock paused, no later step can depend on a request timeout.
-  await till.pauseClock();
+  await pauseClock(till.page);
   await till.scan(card);
   await expect(till.text(/^Last checked/)).toBeVisible();
   await till.give();

@@ -1,5 +1,6 @@
 import {expect, test} from './support/app/fixtures';
 import {PhoneApp} from './support/app/PhoneApp';
+import {pauseClock} from './support/pauseClock';
 import {holdUp} from './support/phone';
 
 const FOREIGN = 'Not a card from this business';
@@ -71,7 +72,7 @@ test('a card still in view after Give does not open again for 3 s', async ({
   const card = await business.addCard();
   const {clock} = till.page;
   await till.scan(card);
-  await till.pauseClock();
+  await pauseClock(till.page);
   await till.give();
 
   await clock.runFor(2900);

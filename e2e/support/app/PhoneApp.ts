@@ -164,12 +164,6 @@ export class PhoneApp {
     await this.field('Message').fill(text);
   }
 
-  async pauseClock() {
-    const now = await this.page.evaluate(() => Date.now());
-    // `pauseAt` rejects a time in the past, so the offset must exceed the call's latency.
-    await this.page.clock.pauseAt(now + 30_000);
-  }
-
   setOffline(isOffline: boolean) {
     return setSwitch(this.page, 'offline', isOffline);
   }
