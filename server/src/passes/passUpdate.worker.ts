@@ -64,14 +64,16 @@ export class PassUpdateWorker extends NotifierWorker<LeasedPass> {
     const now = this.clock.now();
     const ended = passes.map(pass => {
       const sent = pass.outcome === 'sent';
-      const retryDelayMs = computeBackoffMs(pass.passFailures + 1);
+      const failureCount = pass.passFailures + 1;
       return {
         cardId: pass.cardId,
         leasedUntil: pass.leasedUntil,
         // The version that was read: a stamp given during the call leaves the pass due.
         passVersion: sent ? pass.version : pass.passVersion,
-        passFailures: sent ? 0 : pass.passFailures + 1,
-        passNotBefore: sent ? NO_WAIT : addMs(now, retryDelayMs),
+        passFailures: sent ? 0 : failureCount,
+        passNotBefore: sent
+          ? NO_WAIT
+          : addMs(now, computeBackoffMs(failureCount)),
       };
     });
     await this.db.query(END_LEASES, [
